@@ -1,0 +1,5 @@
+/** Adds an apostrophe to text that a spreadsheet would run as a formula. */
+export function addFormulaGuard(text: string): string {
+  // Text that already starts with apostrophes is guarded too, which keeps the guard reversible.
+  return /^'*[=+\-@]/.test(text) ? `'${text}` : text;
+}

@@ -1,0 +1,14 @@
+/** Like Map.groupBy, which Hermes lacks. An object would not do: a key can be `__proto__`. */
+export function groupByKey<Item>(
+  items: Item[],
+  getKey: (item: Item) => string,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

@@ -1,0 +1,9 @@
+import * as v from 'valibot';
+
+export const integerSchema = v.pipe(v.number(), v.safeInteger());
+export const positiveIntegerSchema = v.pipe(integerSchema, v.minValue(1));
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+
+export function createRangeSchema(min: number, max: number) {
+  return v.pipe(integerSchema, v.minValue(min), v.maxValue(max));
+}
