@@ -1,0 +1,35 @@
+import { chunk } from 'es-toolkit/array';
+import type { SecureStorage } from './types';
+
+// Some iOS releases refuse a value above 2 KB, which is about 55 UUIDs.
+const IDS_PER_PAGE = 50;
+
+// Secure storage cannot list its keys, and on iOS it outlives the app's other data. This index of
+// device ids is the only way to find what an earlier install left.
+
+function getPageKey(pageIndex: number): string {
+  return `ap-index.${pageIndex}`;
+}
+
+export async function readIndex(storage: SecureStorage): Promise<string[]> {
+  const deviceIds: string[] = [];
+  for (let pageIndex = 0; ; pageIndex += 1) {
+    const page = await storage.getItem(getPageKey(pageIndex));
+    if (page === null) return deviceIds;
+    deviceIds.push(...page.split(','));
+  }
+}
+
+export async function addToIndex(storage: SecureStorage, deviceId: string): Promise<void> {
+  const deviceIds = await readIndex(storage);
+  if (deviceIds.includes(deviceId)) return;
+  const pageIndex = Math.floor(deviceIds.length / IDS_PER_PAGE);
+  const page = [...deviceIds.slice(pageIndex * IDS_PER_PAGE), deviceId];
+  await storage.setItem(getPageKey(pageIndex), page.join(','));
+}
+
+export async function deleteIndex(storage: SecureStorage): Promise<void> {
+  const pageIndexes = [...chunk(await readIndex(storage), IDS_PER_PAGE).keys()];
+  // Last page first: after an interruption, readIndex still reaches every remaining page.
+  for (const pageIndex of pageIndexes.reverse()) await storage.removeItem(getPageKey(pageIndex));
+}
