@@ -1,0 +1,24 @@
+import { noop } from 'es-toolkit/function';
+import type { CommandLogResult } from '../../../domain/commandLog';
+import type { Runtime } from '../../runtime';
+
+/** Holds entries back while the device has no record, so that no log outlives its device. */
+export function createLogWriter({ stores }: Runtime, deviceId: string) {
+  const pendingEntries: { command: string; result: CommandLogResult }[] = [];
+
+  function flushEntries() {
+    if (!stores.devices.getState().findDevice(deviceId)) return;
+    for (const { command, result } of pendingEntries.splice(0)) {
+      // The log is diagnostic: a failed write must not fail the command that it describes.
+      stores.commandLog.getState().appendEntry(deviceId, command, result).catch(noop);
+    }
+  }
+
+  return {
+    flushEntries,
+    addEntry(command: string, result: CommandLogResult) {
+      pendingEntries.push({ command, result });
+      flushEntries();
+    },
+  };
+}

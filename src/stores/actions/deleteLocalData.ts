@@ -1,0 +1,21 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Runtime } from '../runtime';
+import { closeConnection } from './connection/disconnectDevice';
+import { deleteAllSecrets } from './forgetPasswords';
+
+function resetStore(store: Pick<StoreApi<object>, 'setState' | 'getInitialState'>): void {
+  store.setState(store.getInitialState());
+}
+
+export async function deleteLocalData(runtime: Runtime): Promise<void> {
+  const { services, storage } = runtime;
+  const { storageStatus, ...dataStores } = runtime.stores;
+
+  closeConnection(runtime);
+  await deleteAllSecrets(runtime);
+  await services.fileService.deleteCachedFiles();
+  await storage.runExclusive(async () => {
+    await storage.deleteAllRecords();
+    Object.values(dataStores).forEach(resetStore);
+  });
+}

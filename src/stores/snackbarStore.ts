@@ -1,0 +1,27 @@
+import { createStore } from 'zustand/vanilla';
+
+export interface SnackbarMessage {
+  tone: 'success' | 'error';
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+interface SnackbarState {
+  message: SnackbarMessage | null;
+  /** Rises with each message, so that a repeated text is shown afresh. */
+  messageCount: number;
+  showMessage: (message: SnackbarMessage) => void;
+  dismissMessage: (message: SnackbarMessage) => void;
+}
+
+/** Holds the message outside any screen, so that it survives navigation. */
+export function createSnackbarStore() {
+  return createStore<SnackbarState>((set, get) => ({
+    message: null,
+    messageCount: 0,
+    showMessage: (message) => set({ message, messageCount: get().messageCount + 1 }),
+    dismissMessage(message) {
+      if (get().message === message) set({ message: null });
+    },
+  }));
+}
