@@ -1,0 +1,16 @@
+import { type ReactNode, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { DARK_THEME, LIGHT_THEME } from '../../constants/theme';
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const baseTheme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  // Paper follows the reduce-motion setting only for its own default theme.
+  const isMotionReduced = useReducedMotion();
+  const theme = useMemo(
+    () => ({ ...baseTheme, animation: { scale: isMotionReduced ? 0 : 1 } }),
+    [baseTheme, isMotionReduced],
+  );
+  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+}

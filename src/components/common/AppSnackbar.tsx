@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useRuntime } from '../../hooks/useRuntime';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 9000;
+
+export function AppSnackbar() {
+  const { message, messageCount, dismissMessage } = useStore(useRuntime().stores.snackbar);
+  useAnnouncement(message?.text);
+  if (!message) return null;
+
+  const { tone, text, action } = message;
+  const isError = tone === 'error';
+  return (
+    <Snackbar
+      key={messageCount}
+      visible
+      duration={isError || action ? LONG_DURATION_MS : SHORT_DURATION_MS}
+      action={action && { ...action, contentStyle: styles.action }}
+      onDismiss={() => dismissMessage(message)}
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+    >
+      <View style={styles.row}>
+        <AppIcon
+          name={isError ? 'alert-circle' : 'check-circle'}
+          color={isError ? 'inverseError' : 'inverseSuccess'}
+        />
+        <AppText color="inverseOnSurface" style={styles.text}>
+          {text}
+        </AppText>
+      </View>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Screen positions the snackbar and already clears the safe area.
+  wrapper: { position: 'relative', paddingBottom: 0 },
+  snackbar: { margin: 0, borderRadius: RADIUS.field },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+  action: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,34 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CONTENT_COLUMN, CONTENT_PADDING } from '../../constants/layout';
+import type { DeviceQuery } from '../../hooks/useDeviceQuery';
+import { useRefreshControl } from './useRefreshControl';
+
+// FlashList's default would keep a row that is added at the top out of view.
+const CONTENT_POSITION = { disabled: true };
+
+interface ListContentProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+  /** Adds pull-to-refresh. */
+  query?: DeviceQuery<unknown>;
+}
+
+/** The scrolling column of a screen whose list can be long. Wrap each row in a CardSegment. */
+export function ListContent<Item>({ query, ...listProps }: ListContentProps<Item>) {
+  const refreshControl = useRefreshControl(query);
+  return (
+    <View style={styles.column}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        contentContainerStyle={CONTENT_PADDING}
+        refreshControl={refreshControl}
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ column: { ...CONTENT_COLUMN, flex: 1 } });

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { type Device, getOutputLabel } from '../../domain/device';
+import { DEFAULT_OPTIONS } from '../../domain/firmware';
+import { DropdownField } from '../common/DropdownField';
+
+interface OutputFieldProps {
+  device: Device | undefined;
+  value: string;
+  onChange: (output: string) => void;
+}
+
+export function OutputField({ device, value, onChange }: OutputFieldProps) {
+  const { t } = useTranslation();
+  const { outputs } = device?.options ?? DEFAULT_OPTIONS;
+  return (
+    <DropdownField
+      label={t('fields.output')}
+      value={value}
+      options={outputs.map((output) => ({
+        value: output,
+        label: getOutputLabel(device?.outputLabels, output),
+      }))}
+      error={device && !outputs.includes(value) ? t('fields.invalid.output') : null}
+      onChange={onChange}
+    />
+  );
+}

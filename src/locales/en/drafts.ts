@@ -1,0 +1,28 @@
+export const drafts = {
+  title: 'Calendar drafts',
+  hint: 'Plan a calendar without a device',
+  count_one: '{{count}} draft',
+  count_other: '{{count}} drafts',
+  sectionTitle: 'Drafts ({{total}})',
+  edited: 'edited {{day}}',
+  onDevice: 'On the device',
+  differs: 'Differs',
+  export: 'Export CSV',
+  defaultTitle: 'New calendar',
+  copyTitle: '{{title}} (copy)',
+  duplicated: 'Draft duplicated',
+  deleted: '“{{title}}” deleted',
+  loadFailed: "Couldn't open the drafts on this phone. Nothing was changed.",
+  empty: {
+    title: 'No drafts yet',
+    message: 'A draft is a calendar kept on this phone until you upload it to a device.',
+  },
+  create: {
+    title: 'New draft',
+    lessonsHint: "A school day's bells in a few taps",
+    import: 'Import CSV',
+    importHint: 'From an export or a spreadsheet',
+    empty: 'Empty',
+    emptyHint: 'Add events one by one',
+  },
+};

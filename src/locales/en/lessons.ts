@@ -1,0 +1,18 @@
+export const lessons = {
+  title: 'Add lessons',
+  draftTitle: 'Lessons',
+  firstStart: 'First lesson starts',
+  ringTime: 'Ring time',
+  count: 'Lessons',
+  lessonLength: 'Lesson length',
+  defaultBreak: 'Usual break',
+  preview: "The day's bells",
+  minutes: 'Minutes',
+  minutesError: 'Enter a whole number from {{min}} to {{max}}.',
+  pastMidnight: 'The last lesson must end before midnight.',
+  add_one: 'Add {{count}} event',
+  add_other: 'Add {{count}} events',
+  added_one: '{{count}} event added',
+  added_other: '{{count}} events added',
+  names: { lesson: 'Lesson {{lessonNumber}}', break: 'Break {{lessonNumber}}' },
+};

@@ -1,0 +1,34 @@
+import type { en } from '../en';
+import { commandLog } from './commandLog';
+import { common } from './common';
+import { connect } from './connect';
+import { devices } from './devices';
+import { drafts } from './drafts';
+import { errors } from './errors';
+import { events } from './events';
+import { fields } from './fields';
+import { formats } from './formats';
+import { lessons } from './lessons';
+import { settings } from './settings';
+import { slots } from './slots';
+import { upload } from './upload';
+import { wifi } from './wifi';
+import { workspace } from './workspace';
+
+export const pl: typeof en = {
+  commandLog,
+  common,
+  connect,
+  devices,
+  drafts,
+  errors,
+  events,
+  fields,
+  formats,
+  lessons,
+  settings,
+  slots,
+  upload,
+  wifi,
+  workspace,
+};
