@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice, useDeviceName } from '../../hooks/useDevice';
+import type { ConnectionTarget } from '../../stores/connectionStore';
+import { BottomBar } from '../common/BottomBar';
+import { Screen } from '../common/Screen';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { ScrollContent } from '../common/ScrollContent';
+
+interface ConnectLayoutProps {
+  target: ConnectionTarget;
+  secondaryButton?: ReactNode;
+  primaryButton?: ReactNode;
+  children: ReactNode;
+}
+
+export function ConnectLayout({
+  target,
+  secondaryButton,
+  primaryButton,
+  children,
+}: ConnectLayoutProps) {
+  const { t } = useTranslation();
+  const deviceName = useDeviceName(useDevice(target.deviceId));
+  return (
+    <Screen
+      header={<ScreenHeader title={deviceName || target.ssid || t('connect.newDevice')} />}
+      footer={
+        <BottomBar>
+          {secondaryButton}
+          {primaryButton}
+        </BottomBar>
+      }
+    >
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { useRuntime } from '../../hooks/useRuntime';
+import { connectDevice } from '../../stores/actions/connection/connectDevice';
+import type { ConnectionTarget } from '../../stores/connectionStore';
+import { AppButton } from '../common/AppButton';
+import { RowCard } from '../common/Card';
+import { StateSummary } from '../common/EmptyState';
+import { NumberBadge } from '../common/IconBadge';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { ConnectLayout } from './ConnectLayout';
+
+export function SystemJoinPrompt({ target }: { target: ConnectionTarget }) {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { systemSettingsService, wifiService } = runtime.services;
+  const { ssidPrefixes } = useStore(runtime.stores.settings, (state) => state.settings);
+
+  const [openWifiSettings] = useAsyncAction(() => systemSettingsService.openSettings('wifi'));
+  const probeDevice = () => void connectDevice(runtime, target, { kind: 'systemSettings' });
+  useForegroundEffect(probeDevice);
+
+  const steps = [
+    t('connect.system.openStep'),
+    target.ssid === ''
+      ? t('connect.system.choosePrefixStep', {
+          prefixes: ssidPrefixes.join(t('devices.prefixSeparator')),
+        })
+      : t('connect.system.chooseStep', { ssid: target.ssid }),
+    t('connect.system.returnStep'),
+  ];
+
+  return (
+    <ConnectLayout
+      target={target}
+      secondaryButton={
+        <AppButton mode="outlined" label={t('connect.system.joined')} onPress={probeDevice} />
+      }
+      primaryButton={
+        <AppButton mode="contained" label={t('connect.system.open')} onPress={openWifiSettings} />
+      }
+    >
+      <StateSummary
+        icon="cellphone-cog"
+        title={t('connect.system.title')}
+        message={t('connect.system.message')}
+      />
+      <RowCard>
+        {steps.map((step, index) => (
+          <ListRow key={step} title={step} leading={<NumberBadge value={index + 1} />} />
+        ))}
+      </RowCard>
+      <Notice
+        message={t(
+          wifiService.hasLocalNetworkAlert ? 'connect.localNetworkHint' : 'connect.noInternetHint',
+        )}
+      />
+    </ConnectLayout>
+  );
+}

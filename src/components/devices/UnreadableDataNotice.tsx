@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useRuntime } from '../../hooks/useRuntime';
+import { Notice } from '../common/Notice';
+
+export function UnreadableDataNotice() {
+  const { t } = useTranslation();
+  const { stores, storage } = useRuntime();
+  const requestConfirmation = useConfirmation();
+  const count = useStore(stores.storageStatus, (state) => state.unreadableCount);
+
+  const [confirmDelete] = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('devices.unreadable.confirmTitle'),
+      message: t('devices.unreadable.confirmMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await storage.deleteUnreadableRecords();
+  });
+
+  if (count === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={t('devices.unreadable.title', { count })}
+      message={t('devices.unreadable.message')}
+      actions={[{ label: t('devices.unreadable.action'), onPress: confirmDelete }]}
+    />
+  );
+}

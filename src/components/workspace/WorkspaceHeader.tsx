@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/layout';
+import type { Device } from '../../domain/device';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useConnectionStatus } from '../../hooks/useConnection';
+import { useDeviceName } from '../../hooks/useDevice';
+import type { RootNavigation } from '../../navigation/types';
+import { AppButton } from '../common/AppButton';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+import { HeaderBar, HeaderTitle } from '../common/HeaderBar';
+import { ConnectionBanner } from './ConnectionBanner';
+import { WorkspaceMenu } from './WorkspaceMenu';
+
+export function WorkspaceHeader({ device }: { device: Device }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation<RootNavigation>();
+  const deviceName = useDeviceName(device);
+  const status = useConnectionStatus(device.id);
+  const statusText = t(`workspace.status.${status}`);
+  useAnnouncement(statusText);
+
+  return (
+    <>
+      <HeaderBar>
+        <View style={styles.texts}>
+          <HeaderTitle>{deviceName}</HeaderTitle>
+          <AppText variant="bodySmall" color="onHeaderVariant">
+            {t('workspace.subtitle', { model: device.model, firmware: device.firmware })}
+          </AppText>
+          <View style={styles.status}>
+            <AppIcon
+              name="circle"
+              size={10}
+              color={status === 'connected' ? 'headerSuccess' : 'headerWarning'}
+            />
+            <AppText variant="labelMedium" color="onHeader" style={styles.statusText}>
+              {statusText}
+            </AppText>
+          </View>
+        </View>
+        <AppButton
+          mode="outlined"
+          color="onHeader"
+          label={t(
+            status === 'connected' || status === 'lost' ? 'workspace.disconnect' : 'common.close',
+          )}
+          onPress={navigation.popToTop}
+          style={{ borderColor: colors.onHeaderVariant }}
+        />
+        <WorkspaceMenu device={device} />
+      </HeaderBar>
+      <ConnectionBanner device={device} isShownWhenIdle />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1, padding: SPACING.sm, paddingLeft: SPACING.md },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
+  statusText: { flexShrink: 1 },
+});

@@ -1,0 +1,52 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { CommandLogScreen } from '../screens/CommandLogScreen';
+import { ConnectScreen } from '../screens/ConnectScreen';
+import { DeviceListScreen } from '../screens/DeviceListScreen';
+import { DevicePickerScreen } from '../screens/DevicePickerScreen';
+import { DraftScreen } from '../screens/DraftScreen';
+import { DraftsScreen } from '../screens/DraftsScreen';
+import { EventEditorScreen } from '../screens/EventEditorScreen';
+import { LessonsScreen } from '../screens/LessonsScreen';
+import { ManualConnectScreen } from '../screens/ManualConnectScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import type { RootStackParamList } from './types';
+import { WorkspaceNavigator } from './WorkspaceNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** No route is presented as a modal: iOS would show it above Paper's dialogs and sheets. */
+export function RootNavigator() {
+  const { colors, dark } = useAppTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+      notification: colors.error,
+    },
+  };
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="DeviceList" component={DeviceListScreen} />
+        <Stack.Screen name="DevicePicker" component={DevicePickerScreen} />
+        <Stack.Screen name="ManualConnect" component={ManualConnectScreen} />
+        <Stack.Screen name="Connect" component={ConnectScreen} />
+        <Stack.Screen name="Workspace" component={WorkspaceNavigator} />
+        <Stack.Screen name="CommandLog" component={CommandLogScreen} />
+        <Stack.Screen name="Drafts" component={DraftsScreen} />
+        <Stack.Screen name="Draft" component={DraftScreen} />
+        <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+        <Stack.Screen name="Lessons" component={LessonsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
