@@ -3,6 +3,8 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const ESM_ONLY_PACKAGES = 'p-queue|p-timeout|color';
 
 const sharedConfig = {
+  // p-queue starts its next task in a microtask.
+  fakeTimers: { doNotFake: ['queueMicrotask'] },
   // The Node build of axios, so that tests send real HTTP requests to the simulator.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

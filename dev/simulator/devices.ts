@@ -1,5 +1,8 @@
 import type { Field, SimulatedDevice } from './types';
 
+/** A valid password that no simulated device starts with. */
+export const NEW_PASSWORD = 'changed-2027';
+
 const MS_PER_HOUR = 3_600_000;
 const FACTORY_PASSWORD = 'bells-2027';
 const WARSAW_TIME_ZONE = ['Europe/Warsaw', 60, 1, 60, 3, 5, 7, 120, 10, 5, 7, 180];

@@ -40,6 +40,12 @@ export function readStoredDrafts(environment) {
   return seedStorage(environment, ({ stores }) => stores.drafts.getState().loadDrafts());
 }
 
+/** Reads the events of the only stored draft. */
+export async function readStoredEvents(environment) {
+  const [draft] = await readStoredDrafts(environment);
+  return draft.events;
+}
+
 /**
  * Renders the app connected to the first of `devices`, at the tab named `tabName`.
  * `prepareData(environment, device)` runs before the app starts.

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Calendar } from 'react-native-paper-dates';
 
 /** Waits until the control is on screen and enabled, and presses it. */
 export async function pressControl(role, name) {
@@ -24,6 +25,12 @@ export async function chooseOption(fieldName, optionLabel) {
   await pressControl('combobox', fieldName);
   const option = await screen.findByLabelText(optionLabel);
   await act(async () => fireEvent.press(option));
+}
+
+/** The calendar draws its days only after a native layout, so its handler is called directly. */
+export async function chooseDate(buttonName, date) {
+  await pressButton(buttonName);
+  await act(async () => screen.UNSAFE_getByType(Calendar.type).props.onChange({ date }));
 }
 
 /** Steps a wheel to `value`, as a screen reader does. */

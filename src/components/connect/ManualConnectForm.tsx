@@ -20,6 +20,7 @@ import {
   RememberPasswordSwitch,
   SsidInput,
 } from '../fields/CredentialFields';
+import { PasswordOffers } from './PasswordOffers';
 
 export function ManualConnectForm({ destination }: { destination?: ConnectDestination }) {
   const { t } = useTranslation();
@@ -42,6 +43,14 @@ export function ManualConnectForm({ destination }: { destination?: ConnectDestin
   const submitForm = form.handleSubmit(({ password, isRemembered }) =>
     startConnection(createTarget(), { kind: 'enteredPassword', password, isRemembered }),
   );
+
+  function submitWithPassword(password: string) {
+    const isRemembered = form.getValues('isRemembered');
+    void form.trigger(['ssid', 'host'], { shouldFocus: true }).then((isValid) => {
+      if (isValid)
+        startConnection(createTarget(), { kind: 'enteredPassword', password, isRemembered });
+    });
+  }
 
   async function joinInSettings() {
     if (await form.trigger('host')) openPrompt(createTarget(), 'systemSettings');
@@ -69,6 +78,7 @@ export function ManualConnectForm({ destination }: { destination?: ConnectDestin
             <RememberPasswordSwitch />
           </Card>
         </FormProvider>
+        <PasswordOffers excludedDeviceId={null} onSelect={submitWithPassword} />
         <Card>
           <Controller
             control={form.control}

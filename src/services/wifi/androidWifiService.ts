@@ -82,6 +82,7 @@ export function createAndroidWifiService(
     if (blocker) return { status: 'blocked', blocker };
 
     const { ssid, password } = credentials;
+    const previousSsid = requestedSsid;
     try {
       requestedSsid = ssid;
       await limitCallTime(
@@ -92,8 +93,8 @@ export function createAndroidWifiService(
       // The library removes any earlier configuration first, so every join checks the password.
       return { status: 'joined', isPasswordVerified: true };
     } catch (error) {
-      // A blocked join changed nothing, so there is no network to remove.
-      if (findBlocker(error)) requestedSsid = null;
+      // A blocked join requested no network of its own.
+      if (findBlocker(error)) requestedSsid = previousSsid;
       await releaseNetwork();
       return signal.aborted ? { status: 'cancelled' } : classifyJoinError(error, ssid);
     }
