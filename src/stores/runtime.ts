@@ -5,6 +5,7 @@ import { createCommandLogStore } from './commandLogStore';
 import { createConnectionStore } from './connectionStore';
 import { createDeviceStore } from './deviceStore';
 import { createDraftStore } from './draftStore';
+import { createProfileStore } from './profileStore';
 import { createSettingsStore } from './settingsStore';
 import { createSlotStore } from './slotStore';
 import { createSnackbarStore } from './snackbarStore';
@@ -28,6 +29,7 @@ export function createRuntime(services: AppServices) {
       devices: createDeviceStore(storage),
       drafts: createDraftStore(storage, services),
       slots: createSlotStore(),
+      profiles: createProfileStore(storage),
       commandLog: createCommandLogStore(storage, services),
       settings: createSettingsStore(storage),
     },

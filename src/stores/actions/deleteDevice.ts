@@ -5,11 +5,11 @@ import { deleteDeviceSecrets } from './forgetPasswords';
 
 /** The record goes last, so an interrupted deletion stays listed and can be repeated. */
 export async function deleteDevice(runtime: Runtime, device: Device): Promise<void> {
-  const { stores, storage } = runtime;
+  const { stores } = runtime;
   if (stores.connection.getState().deviceId === device.id) closeConnection(runtime);
 
   await deleteDeviceSecrets(runtime, device);
-  await storage.profiles.deleteRecord(device.id);
+  await stores.profiles.getState().deleteProfiles(device.id);
   await stores.commandLog.getState().deleteLog(device.id);
 
   const { loadDrafts, linkDraft } = stores.drafts.getState();

@@ -1,0 +1,32 @@
+import { DEFAULT_OPTIONS } from '../firmware';
+import { findFreeIndex, findInvalidProfileFields } from './profile';
+
+const GATE = {
+  index: 1,
+  name: 'Gate',
+  inputNo: 1,
+  action: 'pulse',
+  output: 'OUT1',
+  durationSec: 90,
+};
+
+it.each([
+  [{}, []],
+  [{ name: 'Dzwonek ż' }, ['name']],
+  [{ inputNo: 0 }, ['inputNo']],
+  [{ inputNo: 5 }, ['inputNo']],
+  [{ durationSec: 0 }, ['durationSec']],
+  [{ action: 'toggle', durationSec: 0 }, []],
+])('lists the invalid fields of a profile with %j', (changes, expected) => {
+  const device = { options: DEFAULT_OPTIONS, limits: { inputCount: 4 } };
+  expect(findInvalidProfileFields({ ...GATE, ...changes }, device)).toEqual(expected);
+});
+
+it.each([
+  [[], 1],
+  [[1, 3], 2],
+  [[1, 2, 3], undefined],
+])('finds the lowest free index beside %j', (indexes, expected) => {
+  const profiles = indexes.map((index) => ({ ...GATE, index }));
+  expect(findFreeIndex(profiles, 3)).toBe(expected);
+});
