@@ -104,6 +104,22 @@ it('keeps an edit made during a send', async () => {
   });
 });
 
+it.each(['AT+PROFILE?', 'AT+PROFILEDEL'])(
+  'keeps an edit made while a deletion waits for %s',
+  async (linePrefix) => {
+    const { runtime, client, simulator, target, saveFields, readStoredProfile } =
+      await startWithProfiles();
+    simulator.processingTime.perRequestMs = 20;
+
+    await Promise.all([
+      waitForRequest(simulator, linePrefix).then(() => saveFields(LATER)),
+      deleteProfile(runtime, client, target),
+    ]);
+
+    expect(await readStoredProfile()).toMatchObject(LATER);
+  },
+);
+
 it('leaves a profile synced if its deletion is rejected', async () => {
   const { runtime, client, simulator, target, readStoredProfile } = await startWithProfiles();
   simulator.setFault({ kind: 'error', linePrefix: 'AT+PROFILEDEL' });

@@ -14,11 +14,13 @@ import { readAndMergeProfiles } from './refreshProfiles';
 import { type ProfileWriteResult, runProfileCommand } from './runProfileCommand';
 import { updateProfile } from './updateProfile';
 
-/** With `readFailed`, `invalid` and `conflict`, no command was sent. */
+/** With any status but those of ProfileWriteResult, no command was sent. */
 export type ProfileSyncResult =
   | ProfileWriteResult
   | { status: 'readFailed' }
   | { status: 'invalid' }
+  /** The profile was edited while its deletion was queued. */
+  | { status: 'superseded' }
   /** Repeat the call with `actual` as `acceptedConflict` to replace it. */
   | { status: 'conflict'; actual: ProfileFields };
 
@@ -83,9 +85,17 @@ export async function deleteProfile(
   client: DeviceClient,
   { device, index, acceptedConflict }: ProfileTarget,
 ): Promise<ProfileSyncResult> {
-  const profile = await runtime.stores.profiles.getState().readProfile(device.id, index);
+  const { readProfile } = runtime.stores.profiles.getState();
+  const profile = await readProfile(device.id, index);
   const knownVersions = [profile?.baseline, profile?.pendingCommand?.expected, acceptedConflict];
   return runAfterRead(runtime, client, device.id, async (deviceProfiles) => {
+    const current = await readProfile(device.id, index);
+    const isEdited =
+      current &&
+      hasUnsentEdit(current) &&
+      !isEqual(getProfileFields(current), profile && getProfileFields(profile));
+    if (isEdited) return { status: 'superseded' };
+
     const actual = findProfile(deviceProfiles, index);
     if (actual && !knownVersions.some((version) => isEqual(version, actual))) {
       return { status: 'conflict', actual };
