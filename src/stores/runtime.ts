@@ -6,6 +6,7 @@ import { createConnectionStore } from './connectionStore';
 import { createDeviceStore } from './deviceStore';
 import { createDraftStore } from './draftStore';
 import { createProfileStore } from './profileStore';
+import { createRemoteStore } from './remoteStore';
 import { createSettingsStore } from './settingsStore';
 import { createSlotStore } from './slotStore';
 import { createSnackbarStore } from './snackbarStore';
@@ -30,6 +31,7 @@ export function createRuntime(services: AppServices) {
       drafts: createDraftStore(storage, services),
       slots: createSlotStore(),
       profiles: createProfileStore(storage),
+      remote: createRemoteStore(),
       commandLog: createCommandLogStore(storage, services),
       settings: createSettingsStore(storage),
     },
