@@ -9,6 +9,7 @@ import { getAvailableTabs, getInitialTab, type WorkspaceTab } from '../domain/ta
 import { useDevice } from '../hooks/useDevice';
 import { useRuntime } from '../hooks/useRuntime';
 import { CalendarScreen } from '../screens/CalendarScreen';
+import { RemoteControlScreen } from '../screens/RemoteControlScreen';
 import { WifiSetupScreen } from '../screens/WifiSetupScreen';
 import { disconnectDevice } from '../stores/actions/connection/disconnectDevice';
 import type { RootScreenProps } from './types';
@@ -18,6 +19,7 @@ const Tabs = createBottomTabNavigator<Record<WorkspaceTab, undefined>>();
 const TAB_SCREENS: Partial<Record<WorkspaceTab, ComponentType<{ device: Device }>>> = {
   wifi: WifiSetupScreen,
   calendar: CalendarScreen,
+  remote: RemoteControlScreen,
 };
 
 export function WorkspaceNavigator({ route }: RootScreenProps<'Workspace'>) {

@@ -12,6 +12,7 @@ import { AppButton } from '../common/AppButton';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { HeaderBar, HeaderTitle } from '../common/HeaderBar';
+import { FailedStopBanners } from '../remote/FailedStopBanners';
 import { ConnectionBanner } from './ConnectionBanner';
 import { WorkspaceMenu } from './WorkspaceMenu';
 
@@ -55,6 +56,7 @@ export function WorkspaceHeader({ device }: { device: Device }) {
         <WorkspaceMenu device={device} />
       </HeaderBar>
       <ConnectionBanner device={device} isShownWhenIdle />
+      <FailedStopBanners device={device} />
     </>
   );
 }

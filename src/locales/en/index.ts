@@ -8,6 +8,7 @@ import { events } from './events';
 import { fields } from './fields';
 import { formats } from './formats';
 import { lessons } from './lessons';
+import { remote } from './remote';
 import { settings } from './settings';
 import { slots } from './slots';
 import { upload } from './upload';
@@ -25,6 +26,7 @@ export const en = {
   fields,
   formats,
   lessons,
+  remote,
   settings,
   slots,
   upload,

@@ -9,6 +9,7 @@ import { events } from './events';
 import { fields } from './fields';
 import { formats } from './formats';
 import { lessons } from './lessons';
+import { remote } from './remote';
 import { settings } from './settings';
 import { slots } from './slots';
 import { upload } from './upload';
@@ -26,6 +27,7 @@ export const pl: typeof en = {
   fields,
   formats,
   lessons,
+  remote,
   settings,
   slots,
   upload,
