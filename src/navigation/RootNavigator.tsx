@@ -10,6 +10,7 @@ import { DraftsScreen } from '../screens/DraftsScreen';
 import { EventEditorScreen } from '../screens/EventEditorScreen';
 import { LessonsScreen } from '../screens/LessonsScreen';
 import { ManualConnectScreen } from '../screens/ManualConnectScreen';
+import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { RootStackParamList } from './types';
 import { WorkspaceNavigator } from './WorkspaceNavigator';
@@ -40,6 +41,7 @@ export function RootNavigator() {
         <Stack.Screen name="ManualConnect" component={ManualConnectScreen} />
         <Stack.Screen name="Connect" component={ConnectScreen} />
         <Stack.Screen name="Workspace" component={WorkspaceNavigator} />
+        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
         <Stack.Screen name="CommandLog" component={CommandLogScreen} />
         <Stack.Screen name="Drafts" component={DraftsScreen} />
         <Stack.Screen name="Draft" component={DraftScreen} />

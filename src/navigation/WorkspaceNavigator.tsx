@@ -10,6 +10,7 @@ import { useDevice } from '../hooks/useDevice';
 import { useRuntime } from '../hooks/useRuntime';
 import { CalendarScreen } from '../screens/CalendarScreen';
 import { RemoteControlScreen } from '../screens/RemoteControlScreen';
+import { ProfilesScreen } from '../screens/ProfilesScreen';
 import { WifiSetupScreen } from '../screens/WifiSetupScreen';
 import { disconnectDevice } from '../stores/actions/connection/disconnectDevice';
 import type { RootScreenProps } from './types';
@@ -20,6 +21,7 @@ const TAB_SCREENS: Partial<Record<WorkspaceTab, ComponentType<{ device: Device }
   wifi: WifiSetupScreen,
   calendar: CalendarScreen,
   remote: RemoteControlScreen,
+  profiles: ProfilesScreen,
 };
 
 export function WorkspaceNavigator({ route }: RootScreenProps<'Workspace'>) {

@@ -10,41 +10,62 @@ import { ActionField } from './ActionField';
 import { FieldRow } from './FieldRow';
 import { OutputField } from './OutputField';
 
-/** Edits `outputAction` in the enclosing FormProvider. Render it inside a Card. */
-export function OutputActionFields({ device }: { device: Device | undefined }) {
-  const { t } = useTranslation();
-  const options = device?.options ?? DEFAULT_OPTIONS;
-  const { value, onChange } = useController<{ outputAction: OutputAction }, 'outputAction'>({
+interface OutputActionFieldsProps {
+  device: Device | undefined;
+}
+
+// These fields edit `outputAction` in the enclosing FormProvider. Render them inside a Card.
+
+function useOutputActionField() {
+  return useController<{ outputAction: OutputAction }, 'outputAction'>({
     name: 'outputAction',
   }).field;
+}
+
+export function ActionAndOutputFields({ device }: OutputActionFieldsProps) {
+  const { value, onChange } = useOutputActionField();
+  return (
+    <FieldRow>
+      <ActionField
+        device={device}
+        value={value.action}
+        onChange={(action) => onChange({ ...value, action })}
+      />
+      <OutputField
+        device={device}
+        value={value.output}
+        onChange={(output) => onChange({ ...value, output })}
+      />
+    </FieldRow>
+  );
+}
+
+export function DurationField({ device }: OutputActionFieldsProps) {
+  const { t } = useTranslation();
+  const { value, onChange } = useOutputActionField();
+  const options = device?.options ?? DEFAULT_OPTIONS;
+  if (isInstantAction(options, value.action)) {
+    return <FieldMessage hint={t('fields.instantHint')} />;
+  }
+  return (
+    <View>
+      <TimeWheels
+        label={t('fields.duration')}
+        valueSec={value.durationSec}
+        onChange={(durationSec) => onChange({ ...value, durationSec })}
+      />
+      <FieldMessage
+        error={hasValidDuration(value, options) ? null : t('fields.invalid.durationSec')}
+      />
+    </View>
+  );
+}
+
+export function OutputActionFields({ device }: OutputActionFieldsProps) {
   return (
     <>
-      <FieldRow>
-        <ActionField
-          device={device}
-          value={value.action}
-          onChange={(action) => onChange({ ...value, action })}
-        />
-        <OutputField
-          device={device}
-          value={value.output}
-          onChange={(output) => onChange({ ...value, output })}
-        />
-      </FieldRow>
-      {isInstantAction(options, value.action) ? (
-        <FieldMessage hint={t('fields.instantHint')} />
-      ) : (
-        <View>
-          <TimeWheels
-            label={t('fields.duration')}
-            valueSec={value.durationSec}
-            onChange={(durationSec) => onChange({ ...value, durationSec })}
-          />
-          <FieldMessage
-            error={hasValidDuration(value, options) ? null : t('fields.invalid.durationSec')}
-          />
-        </View>
-      )}
+      <ActionAndOutputFields device={device} />
+      <DurationField device={device} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { fields } from './fields';
 import { formats } from './formats';
 import { lessons } from './lessons';
 import { remote } from './remote';
+import { profiles } from './profiles';
 import { settings } from './settings';
 import { slots } from './slots';
 import { upload } from './upload';
@@ -27,6 +28,7 @@ export const en = {
   formats,
   lessons,
   remote,
+  profiles,
   settings,
   slots,
   upload,

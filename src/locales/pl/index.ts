@@ -10,6 +10,7 @@ import { fields } from './fields';
 import { formats } from './formats';
 import { lessons } from './lessons';
 import { remote } from './remote';
+import { profiles } from './profiles';
 import { settings } from './settings';
 import { slots } from './slots';
 import { upload } from './upload';
@@ -28,6 +29,7 @@ export const pl: typeof en = {
   formats,
   lessons,
   remote,
+  profiles,
   settings,
   slots,
   upload,
