@@ -1,0 +1,37 @@
+import {
+  MAX_DURATION_SEC,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
+  parseTime,
+  sumTimeParts,
+} from '../time';
+
+const UNITS_PATTERN =
+  /^(?:(\d+) ?(?:h|hours?|godz\.?) ?)?(?:(\d+) ?(?:m|min\.?|mins|minut(?:es?|[ay])?) ?)?(?:(\d+) ?(?:s|se[ck]\.?|secs|seconds?|sekund[ay]?))?$/i;
+
+/** Returns the unit that a header such as "Duration (min)" gives to a bare number. */
+function getUnitSec(header: string): number {
+  if (/min/i.test(header)) return SECONDS_PER_MINUTE;
+  if (/\b(?:h|hours|godz\w*)\b/i.test(header)) return SECONDS_PER_HOUR;
+  return /\bms\b/i.test(header) ? 0.001 : 1;
+}
+
+function listCandidates(text: string, header: string): number[] {
+  if (/^\d{1,2}:[0-5]\d:[0-5]\d(?:\.0+)?$/.test(text)) return [parseTime(text)];
+  if (/^\d{1,2}:[0-5]\d$/.test(text)) return [parseTime(`0:${text}`), parseTime(`${text}:00`)];
+  // Three decimal digits could be a thousands group, and are refused.
+  if (/^\d+(?:[.,]\d{1,2})?$/.test(text))
+    return [Number(text.replace(',', '.')) * getUnitSec(header)];
+  const [match, hours = 0, minutes = 0, seconds = 0] = UNITS_PATTERN.exec(text) ?? [];
+  if (!match) return [];
+  return [
+    sumTimeParts({ hours: Number(hours), minutes: Number(minutes), seconds: Number(seconds) }),
+  ];
+}
+
+/** Lists the durations in seconds that `text` can mean: none if it is invalid, two for "1:30". */
+export function parseDurationCell(text: string, header: string): number[] {
+  return [...new Set(listCandidates(text, header))].filter(
+    (durationSec) => Number.isInteger(durationSec) && durationSec <= MAX_DURATION_SEC,
+  );
+}
