@@ -23,7 +23,7 @@ export function parseTimeCell(text: string): string | null {
 
 /** Splits "8:00-8:45". Any other text is both the start and the end. */
 export function splitTimeRange(text: string): { start: string; end: string } {
-  const [start = '', end = '', ...rest] = text.split(/[-–—]/).map((part) => part.trim());
+  const [start = '', end = '', ...rest] = text.split(/[-–—]/, 3).map((part) => part.trim());
   const endTime = parseTimeCell(end);
   const isRange = rest.length === 0 && endTime !== null && parseTimeCell(start) !== null;
   if (!isRange) return { start: text, end: text };
