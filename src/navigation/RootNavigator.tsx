@@ -11,6 +11,7 @@ import { EventEditorScreen } from '../screens/EventEditorScreen';
 import { LessonsScreen } from '../screens/LessonsScreen';
 import { ManualConnectScreen } from '../screens/ManualConnectScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
+import { CsvImportScreen } from '../screens/CsvImportScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { RootStackParamList } from './types';
 import { WorkspaceNavigator } from './WorkspaceNavigator';
@@ -47,6 +48,7 @@ export function RootNavigator() {
         <Stack.Screen name="Draft" component={DraftScreen} />
         <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         <Stack.Screen name="Lessons" component={LessonsScreen} />
+        <Stack.Screen name="CsvImport" component={CsvImportScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,6 +1,7 @@
 import { commandLog } from './commandLog';
 import { common } from './common';
 import { connect } from './connect';
+import { csvImport } from './csvImport';
 import { devices } from './devices';
 import { drafts } from './drafts';
 import { errors } from './errors';
@@ -20,6 +21,7 @@ export const en = {
   commandLog,
   common,
   connect,
+  csvImport,
   devices,
   drafts,
   errors,

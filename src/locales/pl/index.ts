@@ -2,6 +2,7 @@ import type { en } from '../en';
 import { commandLog } from './commandLog';
 import { common } from './common';
 import { connect } from './connect';
+import { csvImport } from './csvImport';
 import { devices } from './devices';
 import { drafts } from './drafts';
 import { errors } from './errors';
@@ -21,6 +22,7 @@ export const pl: typeof en = {
   commandLog,
   common,
   connect,
+  csvImport,
   devices,
   drafts,
   errors,

@@ -1,0 +1,106 @@
+export const csvImport = {
+  title: 'Import CSV',
+  intro: {
+    title: 'Bring in a timetable',
+    message: 'Use a calendar exported from Kurant, or your own table saved as CSV.',
+  },
+  steps: {
+    file: { title: 'Choose a file', description: 'CSV UTF-8, up to 1 MB' },
+    preview: { title: 'Check the preview', description: 'See the events and match the columns' },
+    draft: { title: 'Create a new draft', description: 'Your other drafts stay as they are' },
+  },
+  chooseFile: 'Choose file',
+  chooseAnotherFile: 'Choose another file',
+  failures: {
+    tooLarge: {
+      title: 'The file is too large',
+      message: 'The limit is 1 MB. Save only the sheet with the timetable as “CSV UTF-8”.',
+    },
+    unreadable: {
+      title: "The file couldn't be opened",
+      message: 'Save a copy on this phone, then choose it again.',
+    },
+    workbook: {
+      title: 'This is a workbook, not a CSV file',
+      message: 'Save it as “CSV UTF-8” in your spreadsheet app, then choose it again.',
+    },
+    notUtf8: {
+      title: "The file isn't UTF-8 text",
+      message: 'Save it as “CSV UTF-8” in your spreadsheet app, then choose it again.',
+    },
+    noRows: {
+      title: 'The file has no events',
+      message: 'It needs one row for each event, under the header.',
+    },
+    noTimes: {
+      title: 'The file has no start times',
+      message: 'It needs a column of times such as 7:45, with one row for each event.',
+    },
+    invalidQuotes: {
+      title: 'A quotation mark is out of place',
+      message: 'Remove or close the quotation mark in row {{row}}, and save the file again.',
+    },
+    tooManyRows: {
+      title: 'The file has too many rows',
+      message:
+        'A draft holds up to {{limit}} events, and the file has {{rowCount}}. Split it into smaller files.',
+    },
+  },
+  rowCount_one: '{{count}} row',
+  rowCount_other: '{{count}} rows',
+  views: { events: 'Events', columns: 'Columns' },
+  row: 'Row {{row}}',
+  cell: 'Row {{row}}, column “{{column}}”',
+  questions: {
+    dateOrder: 'Which date is “{{value}}”?',
+    durationFormat: 'How long is “{{value}}”?',
+    dayPeriod: 'What time is “{{value}}”?',
+    hint: '{{cell}}. Your answer applies to every value like it.',
+    required: 'Answer the questions about this file first.',
+  },
+  errorCount_one: "{{count}} row can't be imported",
+  errorCount_other: "{{count}} rows can't be imported",
+  errors: {
+    missingValue: 'This cell is empty.',
+    invalidTime: "“{{value}}” isn't a time. Write it as 7:45.",
+    invalidDate: "“{{value}}” isn't a full date. Write it as 2027-03-20.",
+    invalidWeekdays: "“{{value}}” isn't a list of days. Write it as Mon–Fri.",
+    invalidDuration: "“{{value}}” isn't a duration under 24 hours. Write it as 0:00:05.",
+    dateConflict: "“{{value}}” doesn't match the date in this row. Keep the date or the days.",
+    endBeforeStart: '“{{value}}” is before the start time.',
+    extraCell:
+      '“{{value}}” is outside the table. Give it a header, or put quotation marks around values with a comma or semicolon.',
+  },
+  skippedRows: 'Titles and comments, left out ({{total}})',
+  unusedColumns: 'Columns not used: {{columns}}',
+  columnsTitle: 'From the file',
+  fields: {
+    name: 'Name column',
+    start: 'Start time column',
+    end: 'End time column',
+    date: 'Date column',
+    weekdays: 'Weekdays column',
+    action: 'Action column',
+    output: 'Output column',
+    duration: 'Duration column',
+  },
+  noColumn: 'None',
+  defaultValue: 'Default: {{value}}',
+  endHint: 'Adds a second ring at the end time.',
+  startRequired: 'Choose the column with the start time.',
+  defaultsTitle: 'Defaults',
+  defaultName: 'Bell',
+  endName: '{{name}} end',
+  noEvents: 'No row can be imported. Check the columns.',
+  tooManyEvents: 'A draft holds up to {{limit}} events. Leave out the end time, or split the file.',
+  create: 'Create draft',
+  partial: {
+    title_one: 'Import without {{count}} row?',
+    title_other: 'Import without {{count}} rows?',
+    message:
+      "Rows with errors won't be in the draft. To include them, correct the file and choose it again.",
+    confirm: 'Import the rest',
+  },
+  imported_one: '{{count}} event imported',
+  imported_other: '{{count}} events imported',
+};
