@@ -2,6 +2,7 @@ import { createDeviceProbe } from '../services/device/deviceProbe';
 import { createAppStorage } from '../services/storage/appStorage';
 import type { AppServices } from '../services/types';
 import { createCommandLogStore } from './commandLogStore';
+import { createConfigurationStore } from './configurationStore';
 import { createConnectionStore } from './connectionStore';
 import { createDeviceStore } from './deviceStore';
 import { createDraftStore } from './draftStore';
@@ -10,6 +11,7 @@ import { createRemoteStore } from './remoteStore';
 import { createSettingsStore } from './settingsStore';
 import { createSlotStore } from './slotStore';
 import { createSnackbarStore } from './snackbarStore';
+import { createStatusStore } from './statusStore';
 import { createStorageStatusStore } from './storageStatusStore';
 
 /** Builds the state of one running app from `services`. Actions take it as their first argument. */
@@ -32,6 +34,8 @@ export function createRuntime(services: AppServices) {
       slots: createSlotStore(),
       profiles: createProfileStore(storage),
       remote: createRemoteStore(),
+      status: createStatusStore(),
+      configuration: createConfigurationStore(),
       commandLog: createCommandLogStore(storage, services),
       settings: createSettingsStore(storage),
     },

@@ -14,7 +14,7 @@ export const clockSettingsSchema = v.object({
 });
 export type ClockSettings = v.InferOutput<typeof clockSettingsSchema>;
 
-const dstTransitionSchema = v.object({
+export const dstTransitionSchema = v.object({
   month: createRangeSchema(1, 12),
   /** 5 means the last such weekday of the month. */
   weekOfMonth: createRangeSchema(1, 5),
