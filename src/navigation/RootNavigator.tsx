@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { CommandLogScreen } from '../screens/CommandLogScreen';
 import { ConnectScreen } from '../screens/ConnectScreen';
+import { CustomTimeZoneScreen } from '../screens/CustomTimeZoneScreen';
 import { DeviceListScreen } from '../screens/DeviceListScreen';
 import { DevicePickerScreen } from '../screens/DevicePickerScreen';
 import { DraftScreen } from '../screens/DraftScreen';
@@ -13,6 +14,7 @@ import { ManualConnectScreen } from '../screens/ManualConnectScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { CsvImportScreen } from '../screens/CsvImportScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { TimeZonePickerScreen } from '../screens/TimeZonePickerScreen';
 import type { RootStackParamList } from './types';
 import { WorkspaceNavigator } from './WorkspaceNavigator';
 
@@ -43,6 +45,8 @@ export function RootNavigator() {
         <Stack.Screen name="Connect" component={ConnectScreen} />
         <Stack.Screen name="Workspace" component={WorkspaceNavigator} />
         <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+        <Stack.Screen name="TimeZonePicker" component={TimeZonePickerScreen} />
+        <Stack.Screen name="CustomTimeZone" component={CustomTimeZoneScreen} />
         <Stack.Screen name="CommandLog" component={CommandLogScreen} />
         <Stack.Screen name="Drafts" component={DraftsScreen} />
         <Stack.Screen name="Draft" component={DraftScreen} />

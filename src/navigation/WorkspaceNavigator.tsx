@@ -11,6 +11,7 @@ import { useRuntime } from '../hooks/useRuntime';
 import { CalendarScreen } from '../screens/CalendarScreen';
 import { RemoteControlScreen } from '../screens/RemoteControlScreen';
 import { ProfilesScreen } from '../screens/ProfilesScreen';
+import { ConfigurationScreen } from '../screens/ConfigurationScreen';
 import { WifiSetupScreen } from '../screens/WifiSetupScreen';
 import { disconnectDevice } from '../stores/actions/connection/disconnectDevice';
 import type { RootScreenProps } from './types';
@@ -22,6 +23,7 @@ const TAB_SCREENS: Partial<Record<WorkspaceTab, ComponentType<{ device: Device }
   calendar: CalendarScreen,
   remote: RemoteControlScreen,
   profiles: ProfilesScreen,
+  config: ConfigurationScreen,
 };
 
 export function WorkspaceNavigator({ route }: RootScreenProps<'Workspace'>) {

@@ -1,5 +1,6 @@
 import { commandLog } from './commandLog';
 import { common } from './common';
+import { configuration } from './configuration';
 import { connect } from './connect';
 import { csvImport } from './csvImport';
 import { devices } from './devices';
@@ -13,6 +14,8 @@ import { remote } from './remote';
 import { profiles } from './profiles';
 import { settings } from './settings';
 import { slots } from './slots';
+import { status } from './status';
+import { timeZone } from './timeZone';
 import { upload } from './upload';
 import { wifi } from './wifi';
 import { workspace } from './workspace';
@@ -20,6 +23,7 @@ import { workspace } from './workspace';
 export const en = {
   commandLog,
   common,
+  configuration,
   connect,
   csvImport,
   devices,
@@ -33,6 +37,8 @@ export const en = {
   profiles,
   settings,
   slots,
+  status,
+  timeZone,
   upload,
   wifi,
   workspace,

@@ -1,6 +1,7 @@
 import type { en } from '../en';
 import { commandLog } from './commandLog';
 import { common } from './common';
+import { configuration } from './configuration';
 import { connect } from './connect';
 import { csvImport } from './csvImport';
 import { devices } from './devices';
@@ -14,6 +15,8 @@ import { remote } from './remote';
 import { profiles } from './profiles';
 import { settings } from './settings';
 import { slots } from './slots';
+import { status } from './status';
+import { timeZone } from './timeZone';
 import { upload } from './upload';
 import { wifi } from './wifi';
 import { workspace } from './workspace';
@@ -21,6 +24,7 @@ import { workspace } from './workspace';
 export const pl: typeof en = {
   commandLog,
   common,
+  configuration,
   connect,
   csvImport,
   devices,
@@ -34,6 +38,8 @@ export const pl: typeof en = {
   profiles,
   settings,
   slots,
+  status,
+  timeZone,
   upload,
   wifi,
   workspace,

@@ -1,0 +1,55 @@
+import type { timeZone as english } from '../en/timeZone';
+import type { PolishTranslation } from '../types';
+
+export const timeZone: PolishTranslation<typeof english> = {
+  title: 'Strefa czasowa',
+  search: 'Szukaj miasta',
+  phoneZone: 'Ten telefon',
+  noMatch: {
+    title: 'Nie ma takiej strefy',
+    message: 'Wpisz stolicę lub duże miasto w pobliżu albo ustaw własną strefę.',
+  },
+  dst: 'Czas letni',
+  dstOff: 'Czas standardowy przez cały rok',
+  withDst: '{{zone}}, czas letni włączony.',
+  withoutDst: '{{zone}}, czas letni wyłączony.',
+  nextChange: 'Najbliższa zmiana: {{date}}.',
+  rule: {
+    summary: '{{offset}} do przodu od {{start}} do {{end}}.',
+    labelled: 'Reguła: {{rule}}',
+    transition: '{{day}} {{month}} ({{time}})',
+    // Stems: each weekday appends the genitive ending of its grammatical gender.
+    ordinals: 'pierwsz|drugi|trzeci|czwart|ostatni',
+    weekdays:
+      '{{ordinal}}ego poniedziałku|{{ordinal}}ego wtorku|{{ordinal}}ej środy|{{ordinal}}ego czwartku|{{ordinal}}ego piątku|{{ordinal}}ej soboty|{{ordinal}}ej niedzieli',
+    later_one: '{{time}} następnego dnia',
+    later_few: '{{time}}, {{count}} dni później',
+    later_many: '{{time}}, {{count}} dni później',
+    later_other: '{{time}}, {{count}} dnia później',
+    earlier_one: '{{time}} poprzedniego dnia',
+    earlier_few: '{{time}}, {{count}} dni wcześniej',
+    earlier_many: '{{time}}, {{count}} dni wcześniej',
+    earlier_other: '{{time}}, {{count}} dnia wcześniej',
+  },
+  custom: {
+    name: 'Własna',
+    open: 'Własna strefa i reguła',
+    title: 'Własna strefa',
+    ruleRequired: 'Ta strefa nie ma znanej reguły czasu letniego. Podaj, kiedy zmienia się czas.',
+    offset: 'Różnica do UTC',
+    offsetHint: 'W czasie zimowym, np. +01:00 lub -03:30.',
+    offsetError: 'Wpisz wartość od -12:00 do +14:00.',
+    dstOffset: 'Zegar do przodu o',
+    dstOffsetHint: 'Godziny i minuty, zwykle 01:00.',
+    dstOffsetError: 'Wpisz godziny i minuty od 00:01 do 24:00.',
+    start: { title: 'Początek czasu letniego', time: 'Godzina początku' },
+    end: { title: 'Koniec czasu letniego', time: 'Godzina końca' },
+    weekOfMonth: 'Tydzień',
+    weeks: 'Pierwszy|Drugi|Trzeci|Czwarty|Ostatni',
+    weekday: 'Dzień',
+    month: 'Miesiąc',
+    timeHint: 'Czas lokalny tuż przed zmianą.',
+    timeError: 'Wpisz godzinę, np. 02:00, albo 26:00 dla 02:00 następnego dnia.',
+    sameDayError: 'Wybierz inny dzień niż początek.',
+  },
+};
