@@ -9,20 +9,20 @@ import { getAvailableTabs, getInitialTab, type WorkspaceTab } from '../domain/ta
 import { useDevice } from '../hooks/useDevice';
 import { useRuntime } from '../hooks/useRuntime';
 import { CalendarScreen } from '../screens/CalendarScreen';
-import { RemoteControlScreen } from '../screens/RemoteControlScreen';
-import { ProfilesScreen } from '../screens/ProfilesScreen';
 import { ConfigurationScreen } from '../screens/ConfigurationScreen';
+import { ProfilesScreen } from '../screens/ProfilesScreen';
+import { RemoteControlScreen } from '../screens/RemoteControlScreen';
 import { WifiSetupScreen } from '../screens/WifiSetupScreen';
 import { disconnectDevice } from '../stores/actions/connection/disconnectDevice';
 import type { RootScreenProps } from './types';
 
 const Tabs = createBottomTabNavigator<Record<WorkspaceTab, undefined>>();
 
-const TAB_SCREENS: Partial<Record<WorkspaceTab, ComponentType<{ device: Device }>>> = {
+const TAB_SCREENS: Record<WorkspaceTab, ComponentType<{ device: Device }>> = {
   wifi: WifiSetupScreen,
+  profiles: ProfilesScreen,
   calendar: CalendarScreen,
   remote: RemoteControlScreen,
-  profiles: ProfilesScreen,
   config: ConfigurationScreen,
 };
 
@@ -34,7 +34,7 @@ export function WorkspaceNavigator({ route }: RootScreenProps<'Workspace'>) {
   useEffect(() => () => disconnectDevice(runtime), [runtime]);
 
   if (!device) return null;
-  const tabs = getAvailableTabs(device.capabilities).filter((tab) => tab in TAB_SCREENS);
+  const tabs = getAvailableTabs(device.capabilities);
 
   const rememberTab = (lastTab: WorkspaceTab) => {
     if (lastTab === device.lastTab) return;
@@ -65,7 +65,7 @@ export function WorkspaceNavigator({ route }: RootScreenProps<'Workspace'>) {
             const TabScreen = TAB_SCREENS[tab];
             return (
               <Tabs.Screen key={tab} name={tab}>
-                {() => TabScreen && <TabScreen device={device} />}
+                {() => <TabScreen device={device} />}
               </Tabs.Screen>
             );
           })}

@@ -23,7 +23,7 @@ export type RootStackParamList = {
   Workspace: { deviceId: string };
   ProfileEditor: { deviceId: string; index: number };
   TimeZonePicker: { deviceId: string };
-  CustomTimeZone: { deviceId: string };
+  CustomTimeZone: { deviceId: string; isRuleRequired?: boolean };
   CommandLog: { deviceId: string };
   Drafts: undefined;
   Draft: CalendarScope & { draftId: string; shouldUpload?: boolean };

@@ -3,19 +3,16 @@ import { CustomTimeZoneForm } from '../components/timeZone/CustomTimeZoneForm';
 import type { RootScreenProps } from '../navigation/types';
 
 export function CustomTimeZoneScreen({ navigation, route }: RootScreenProps<'CustomTimeZone'>) {
-  const { timeZone, editTimeZone } = useConfiguration(route.params.deviceId);
+  const { deviceId, isRuleRequired = false } = route.params;
+  const { timeZone, editTimeZone } = useConfiguration(deviceId);
   if (!timeZone) return null;
-  // Apart from the picker, only the daylight saving switch opens this screen.
-  const isRuleRequired = !navigation
-    .getState()
-    .routes.some(({ name }) => name === 'TimeZonePicker');
   return (
     <CustomTimeZoneForm
       settings={timeZone}
       isRuleRequired={isRuleRequired}
       onSubmit={(settings) => {
         editTimeZone(settings);
-        navigation.popTo('Workspace', route.params);
+        navigation.popTo('Workspace', { deviceId });
       }}
     />
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, SheetRows } from '../common/BottomSheet';
 import { ListRow } from '../common/ListRow';
-import { RadioRow } from './RadioRow';
+import { RadioRow } from '../common/RadioRow';
 import { useConfigurationFormatters } from './useConfigurationFormatters';
 
 interface MechanismRowProps {

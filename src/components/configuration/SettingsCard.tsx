@@ -50,7 +50,9 @@ export function SettingsCard({ device }: { device: Device }) {
         <DstRow
           settings={timeZone}
           onChange={editTimeZone}
-          onRuleRequired={() => navigation.navigate('CustomTimeZone', { deviceId: device.id })}
+          onRuleRequired={() =>
+            navigation.navigate('CustomTimeZone', { deviceId: device.id, isRuleRequired: true })
+          }
         />
       )}
     </RowCard>

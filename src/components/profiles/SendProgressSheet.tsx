@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { IconBadge } from '../common/IconBadge';
-import { UploadProgressBar } from '../upload/UploadProgressBar';
+import { SendProgressBar } from '../common/SendProgressBar';
 
 export interface SendProgressSheetProps {
   /** The name of the profile in flight. */
@@ -29,7 +29,7 @@ export function SendProgressSheet({ name, onCancel, ...counts }: SendProgressShe
       secondaryAction={{ label: t('common.cancel'), isBusy: isCancelling, onPress: cancelSending }}
       onDismiss={null}
     >
-      <UploadProgressBar {...counts} />
+      <SendProgressBar {...counts} />
       <AppText color="onSurfaceVariant">{t('profiles.sendAll.stage', { name })}</AppText>
     </BottomSheet>
   );

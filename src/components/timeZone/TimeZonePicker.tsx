@@ -11,11 +11,11 @@ import { BottomBar } from '../common/BottomBar';
 import { CardSegment } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { ListContent } from '../common/ListContent';
+import { RadioRow } from '../common/RadioRow';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SearchField } from '../common/SearchField';
 import { StatusBadge } from '../common/StatusBadge';
-import { RadioRow } from '../configuration/RadioRow';
 import { useTimeZoneSearch } from './useTimeZoneSearch';
 
 interface TimeZonePickerProps {

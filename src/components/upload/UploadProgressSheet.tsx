@@ -4,7 +4,7 @@ import type { UploadProgress } from '../../services/device/uploadCalendar';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { IconBadge } from '../common/IconBadge';
-import { UploadProgressBar } from './UploadProgressBar';
+import { SendProgressBar } from '../common/SendProgressBar';
 
 interface UploadProgressSheetProps {
   slot: number;
@@ -33,7 +33,7 @@ export function UploadProgressSheet({ slot, progress, onCancel }: UploadProgress
       }}
       onDismiss={null}
     >
-      <UploadProgressBar {...progress} />
+      <SendProgressBar {...progress} />
       <AppText color="onSurfaceVariant">{t(`upload.stages.${progress.stage}`)}</AppText>
     </BottomSheet>
   );

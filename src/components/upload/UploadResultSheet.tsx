@@ -7,7 +7,7 @@ import { isUploadSuccessful } from '../../stores/actions/calendar/writeSlot';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { IconBadge } from '../common/IconBadge';
-import { UploadProgressBar } from './UploadProgressBar';
+import { SendProgressBar } from '../common/SendProgressBar';
 
 const RESULT_BADGES = {
   verified: { icon: 'check-all', tone: 'success' },
@@ -52,7 +52,7 @@ export function UploadResultSheet(props: UploadResultSheetProps) {
       onDismiss={onClose}
     >
       {result.status === 'incomplete' && (
-        <UploadProgressBar hasFailed sentCount={result.eventNumber - 1} totalCount={eventCount} />
+        <SendProgressBar hasFailed sentCount={result.eventNumber - 1} totalCount={eventCount} />
       )}
       <AppText color="onSurfaceVariant">
         {compact([cause, t(`upload.results.${result.status}.message`, values)]).join(' ')}

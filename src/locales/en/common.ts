@@ -10,6 +10,7 @@ export const common = {
   duplicate: 'Duplicate',
   edit: 'Edit',
   loading: 'Loading',
+  progress: 'Progress',
   refresh: 'Refresh',
   rename: 'Rename',
   save: 'Save',

@@ -1,7 +1,6 @@
 export const upload = {
   action: 'Upload',
   progressTitle: 'Uploading to Calendar {{slot}}',
-  progressLabel: 'Events sent',
   stages: {
     sending: 'Sending the events. Stay close to the device.',
     committing: 'Saving on the device. This can no longer be cancelled.',

@@ -4,7 +4,6 @@ import type { PolishTranslation } from '../types';
 export const upload: PolishTranslation<typeof english> = {
   action: 'Wgraj',
   progressTitle: 'Wgrywanie do kalendarza {{slot}}',
-  progressLabel: 'Wysłane zdarzenia',
   stages: {
     sending: 'Wysyłanie zdarzeń. Pozostań blisko urządzenia.',
     committing: 'Zapisywanie w urządzeniu. Tego nie można już anulować.',

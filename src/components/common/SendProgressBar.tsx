@@ -3,22 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import ProgressBar from 'react-native-progress/Bar';
 import { SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
-interface UploadProgressBarProps {
+interface SendProgressBarProps {
   sentCount: number;
   totalCount: number;
   hasFailed?: boolean;
 }
 
-export function UploadProgressBar({ sentCount, totalCount, hasFailed }: UploadProgressBarProps) {
+export function SendProgressBar({ sentCount, totalCount, hasFailed }: SendProgressBarProps) {
   const { t } = useTranslation();
   const { colors, animation } = useAppTheme();
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t('upload.progressLabel')}
+      aria-label={t('common.progress')}
       aria-valuemin={0}
       aria-valuemax={totalCount}
       aria-valuenow={sentCount}

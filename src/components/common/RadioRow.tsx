@@ -1,5 +1,5 @@
-import { AppIcon } from '../common/AppIcon';
-import { ListRow, type ListRowProps } from '../common/ListRow';
+import { AppIcon } from './AppIcon';
+import { ListRow, type ListRowProps } from './ListRow';
 
 interface RadioRowProps extends Pick<ListRowProps, 'title' | 'description' | 'badge' | 'onPress'> {
   isSelected: boolean;

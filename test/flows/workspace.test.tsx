@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+import { createGateController, createTowerClock } from '../../dev/simulator/devices';
+import { openCalendarTab, openWorkspace, renderApp } from '../support/app';
+import { createEnvironment } from '../support/environment';
+import {
+  chooseMenuAction,
+  connectManually,
+  enterText,
+  pressButton,
+  returnToForeground,
+} from '../support/interactions';
+
+it('shows only the tabs that the firmware supports', async () => {
+  await openWorkspace('Wi-Fi setup', { devices: [createTowerClock()] });
+
+  expect(screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Wi-Fi setup',
+    'Configuration',
+  ]);
+});
+
+it('shows an empty state for a device with no tab', async () => {
+  const environment = await createEnvironment([{ ...createGateController(), capabilities: [] }]);
+  await renderApp(environment);
+
+  await connectManually(environment.simulator.device);
+
+  expect(await screen.findByText('Nothing to configure')).toBeOnTheScreen();
+});
+
+it('reconnects from the banner at the same tab', async () => {
+  const { simulator, services } = await openWorkspace('Calendar');
+  simulator.cutPower();
+  await returnToForeground(services);
+  await screen.findByText('Not connected');
+
+  simulator.restorePower();
+  await pressButton('Reconnect');
+
+  await screen.findByText('Connected');
+  expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
+});
+
+it('keeps what was typed in an editor when the link is lost', async () => {
+  const { simulator, services } = await openCalendarTab([]);
+  await pressButton('Edit: Timetable');
+  await pressButton('Add event');
+  await enterText('Name', 'Assembly');
+
+  simulator.cutPower();
+  await returnToForeground(services);
+  await screen.findByText('Not connected', { includeHiddenElements: true });
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Assembly');
+});
+
+it('shares the command log as text', async () => {
+  const { services } = await openWorkspace('Wi-Fi setup');
+  await chooseMenuAction('More actions', 'Command log');
+
+  await pressButton('Share as text');
+
+  expect(services.fileService.sharedFiles[0].content).toMatch(/ok +AT\+OPTIONS\?/);
+});
