@@ -51,6 +51,14 @@ it('blocks background location and the unused permissions of the template and li
   ]);
 });
 
+it("raises Android's limit on stored data", () => {
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '200',
+  });
+});
+
 it('has both Wi-Fi entitlements on iOS', () => {
   expect(ios.entitlements).toEqual({
     'com.apple.developer.networking.HotspotConfiguration': true,
