@@ -26,5 +26,3 @@ export function createFakeServices(wifiOptions: FakeWifiOptions) {
     getCurrentTime: () => new Date(),
   } satisfies AppServices;
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

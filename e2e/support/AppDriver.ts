@@ -1,6 +1,23 @@
 import { expect } from '@playwright/test';
 import { checkScreen } from './screenChecks';
 
+/** Runs in the page. A spinner never stops, so the wait ends after `maxFrameCount` frames. */
+async function waitForStableFrames() {
+  const maxFrameCount = 45;
+  const requiredFrameCount = 6;
+  let stableFrameCount = 0;
+  const observer = new MutationObserver(() => {
+    stableFrameCount = 0;
+  });
+  observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+  await document.fonts.ready;
+  for (let index = 0; index < maxFrameCount && stableFrameCount < requiredFrameCount; index += 1) {
+    await new Promise(requestAnimationFrame);
+    stableFrameCount += 1;
+  }
+  observer.disconnect();
+}
+
 /** Operates the preview as a user does. */
 export class AppDriver {
   constructor(
@@ -90,6 +107,7 @@ export class AppDriver {
     await this.waitForText(expectedText);
     // A phone has no hover state.
     await this.page.mouse.move(0, 0);
+    await this.page.evaluate(waitForStableFrames);
     await this.page.screenshot({
       path: `${this.screenshotDirectory}/${screenName}.png`,
       animations: 'disabled',

@@ -31,7 +31,7 @@ export const deviceLimitsSchema = v.object({
   /** Null if the firmware accepts one line per request. */
   maxRequestBytes: v.nullish(v.pipe(integerSchema, v.minValue(MIN_REQUEST_BYTES)), null),
 });
-export type DeviceLimits = v.InferOutput<typeof deviceLimitsSchema>;
+type DeviceLimits = v.InferOutput<typeof deviceLimitsSchema>;
 
 export const deviceOptionsSchema = v.object({
   actions: v.array(v.object({ name: v.string(), isInstant: v.boolean() })),

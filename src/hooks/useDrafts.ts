@@ -1,23 +1,12 @@
-import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { CalendarDraft } from '../domain/calendar/draft';
 import { useRuntime } from './useRuntime';
+import { useStorageLoad } from './useStorageLoad';
 
 /** Loads the drafts on first use. `drafts` is null until then. */
 export function useDrafts() {
-  const draftStore = useRuntime().stores.drafts;
-  const drafts = useStore(draftStore, (state) => state.drafts);
-  const [hasFailed, setHasFailed] = useState(false);
-
-  useEffect(() => {
-    if (drafts !== null || hasFailed) return;
-    draftStore
-      .getState()
-      .loadDrafts()
-      .catch(() => setHasFailed(true));
-  }, [draftStore, drafts, hasFailed]);
-
-  return { drafts, hasFailed, retryLoad: () => setHasFailed(false) };
+  const { drafts, loadDrafts } = useStore(useRuntime().stores.drafts);
+  return { drafts, storageLoad: useStorageLoad(drafts !== null, loadDrafts) };
 }
 
 export function useDraft(draftId: string | undefined): CalendarDraft | undefined {

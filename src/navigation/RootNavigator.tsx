@@ -1,8 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { BackupsScreen } from '../screens/BackupsScreen';
 import { CommandLogScreen } from '../screens/CommandLogScreen';
 import { ConnectScreen } from '../screens/ConnectScreen';
+import { CreateBackupScreen } from '../screens/CreateBackupScreen';
 import { CsvImportScreen } from '../screens/CsvImportScreen';
 import { CustomTimeZoneScreen } from '../screens/CustomTimeZoneScreen';
 import { DeviceListScreen } from '../screens/DeviceListScreen';
@@ -13,6 +15,7 @@ import { EventEditorScreen } from '../screens/EventEditorScreen';
 import { LessonsScreen } from '../screens/LessonsScreen';
 import { ManualConnectScreen } from '../screens/ManualConnectScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
+import { RestoreScreen } from '../screens/RestoreScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TimeZonePickerScreen } from '../screens/TimeZonePickerScreen';
 import type { RootStackParamList } from './types';
@@ -53,6 +56,9 @@ export function RootNavigator() {
         <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         <Stack.Screen name="Lessons" component={LessonsScreen} />
         <Stack.Screen name="CsvImport" component={CsvImportScreen} />
+        <Stack.Screen name="Backups" component={BackupsScreen} />
+        <Stack.Screen name="CreateBackup" component={CreateBackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

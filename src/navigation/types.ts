@@ -30,9 +30,9 @@ export type RootStackParamList = {
   EventEditor: { draftId: string; deviceId?: string; eventId?: string };
   Lessons: CalendarScope & { draftId?: string };
   CsvImport: CalendarScope;
-  Backups: undefined;
+  Backups: { deviceId?: string };
   CreateBackup: { deviceId: string };
-  Restore: { deviceId: string; backupId?: string };
+  Restore: { deviceId: string; backupId: string };
   Settings: undefined;
 };
 

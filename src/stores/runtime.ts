@@ -1,6 +1,7 @@
 import { createDeviceProbe } from '../services/device/deviceProbe';
 import { createAppStorage } from '../services/storage/appStorage';
 import type { AppServices } from '../services/types';
+import { createBackupStore } from './backupStore';
 import { createCommandLogStore } from './commandLogStore';
 import { createConfigurationStore } from './configurationStore';
 import { createConnectionStore } from './connectionStore';
@@ -36,6 +37,7 @@ export function createRuntime(services: AppServices) {
       remote: createRemoteStore(),
       status: createStatusStore(),
       configuration: createConfigurationStore(),
+      backups: createBackupStore(storage),
       commandLog: createCommandLogStore(storage, services),
       settings: createSettingsStore(storage),
     },

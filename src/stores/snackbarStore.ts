@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface SnackbarMessage {
+interface SnackbarMessage {
   tone: 'success' | 'error';
   text: string;
   action?: { label: string; onPress: () => void };

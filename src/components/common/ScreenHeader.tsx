@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE } from '../../constants/layout';
 import { AppIconButton } from './AppIconButton';
 import { HeaderBar, HeaderTitle } from './HeaderBar';
 
-interface ScreenHeaderProps {
+export interface ScreenHeaderProps {
   title: string;
   /** Editors use `close`. */
   exitKind?: 'back' | 'close';

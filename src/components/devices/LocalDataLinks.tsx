@@ -12,6 +12,7 @@ export function LocalDataLinks() {
   const navigation = useNavigation<RootNavigation>();
   const { stores } = useRuntime();
   const draftCount = useStore(stores.drafts, (state) => state.draftCount);
+  const backupCount = useStore(stores.backups, (state) => state.backupCount);
   return (
     <RowCard>
       <ListRow
@@ -19,6 +20,14 @@ export function LocalDataLinks() {
         description={draftCount > 0 ? t('drafts.count', { count: draftCount }) : t('drafts.hint')}
         leading={<IconBadge icon="calendar-edit" />}
         onPress={() => navigation.navigate('Drafts')}
+      />
+      <ListRow
+        title={t('backups.title')}
+        description={
+          backupCount > 0 ? t('backups.count', { count: backupCount }) : t('backups.hint')
+        }
+        leading={<IconBadge icon="archive-outline" />}
+        onPress={() => navigation.navigate('Backups', {})}
       />
     </RowCard>
   );

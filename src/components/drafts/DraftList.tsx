@@ -8,11 +8,10 @@ import { useDrafts } from '../../hooks/useDrafts';
 import type { RootNavigation } from '../../navigation/types';
 import { EmptyState } from '../common/EmptyState';
 import { ListContent } from '../common/ListContent';
-import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { SectionTitle } from '../common/Section';
-import { SkeletonRows } from '../common/SkeletonRows';
+import { StorageLoadState } from '../common/StorageLoadState';
 import type { DeviceSlots } from '../slots/useSlots';
 import { useUpload } from '../upload/useUpload';
 import { DraftCard } from './DraftCard';
@@ -29,7 +28,7 @@ interface DraftListProps {
 export function DraftList({ header, workspace, children }: DraftListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const { drafts, hasFailed, retryLoad } = useDrafts();
+  const { drafts, storageLoad } = useDrafts();
   const scope = { deviceId: workspace?.device.id, slot: workspace?.slot };
   const { startUpload, uploadSheet } = useUpload(scope);
 
@@ -66,14 +65,7 @@ export function DraftList({ header, workspace, children }: DraftListProps) {
       ) : (
         <ScrollContent query={workspace?.query}>
           {children}
-          {hasFailed && (
-            <Notice
-              tone="error"
-              message={t('drafts.loadFailed')}
-              actions={[{ label: t('common.tryAgain'), onPress: retryLoad }]}
-            />
-          )}
-          {!drafts && !hasFailed && <SkeletonRows />}
+          {!drafts && <StorageLoadState {...storageLoad} />}
           {drafts && (
             <EmptyState
               icon="calendar-edit"

@@ -34,7 +34,7 @@ export type DstRule = v.InferOutput<typeof dstRuleSchema>;
 export const timeZoneSettingsSchema = v.pipe(
   v.object({
     /** An IANA name, or empty for a custom zone. */
-    tz: v.string(),
+    tz: v.pipe(v.string(), v.regex(/^[^\r\n]*$/)),
     standardOffsetMin: createRangeSchema(-MINUTES_PER_DAY, MINUTES_PER_DAY),
     dstEnabled: v.boolean(),
     dstRule: v.nullable(dstRuleSchema),

@@ -12,7 +12,6 @@ export const drafts = {
   copyTitle: '{{title}} (copy)',
   duplicated: 'Draft duplicated',
   deleted: '“{{title}}” deleted',
-  loadFailed: "Couldn't open the drafts on this phone. Nothing was changed.",
   empty: {
     title: 'No drafts yet',
     message: 'A draft is a calendar kept on this phone until you upload it to a device.',

@@ -16,6 +16,7 @@ export const errors = {
   unconfirmed: "The device accepted it, but reading it back failed, so the result isn't known.",
   draftLimit: 'A draft holds at most {{limit}} events.',
   readFailed: "Couldn't read from the device. Move closer to it and try again.",
+  loadFailed: "Couldn't open what is saved on this phone. Nothing was changed.",
   unexpected: "That didn't work. Try again.",
   crash: {
     title: 'Something went wrong',

@@ -1,3 +1,4 @@
+import { backups } from './backups';
 import { commandLog } from './commandLog';
 import { common } from './common';
 import { configuration } from './configuration';
@@ -12,6 +13,7 @@ import { formats } from './formats';
 import { lessons } from './lessons';
 import { profiles } from './profiles';
 import { remote } from './remote';
+import { restore } from './restore';
 import { settings } from './settings';
 import { slots } from './slots';
 import { status } from './status';
@@ -21,6 +23,7 @@ import { wifi } from './wifi';
 import { workspace } from './workspace';
 
 export const en = {
+  backups,
   commandLog,
   common,
   configuration,
@@ -33,8 +36,9 @@ export const en = {
   fields,
   formats,
   lessons,
-  remote,
   profiles,
+  remote,
+  restore,
   settings,
   slots,
   status,

@@ -17,7 +17,6 @@ export const drafts: PolishTranslation<typeof english> = {
   copyTitle: '{{title}} (kopia)',
   duplicated: 'Utworzono kopię szkicu',
   deleted: 'Usunięto „{{title}}”',
-  loadFailed: 'Nie udało się otworzyć szkiców. Nic nie zostało zmienione.',
   empty: {
     title: 'Brak szkiców',
     message: 'Szkic to kalendarz zapisany w telefonie, gotowy do wgrania do urządzenia.',

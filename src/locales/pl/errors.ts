@@ -19,6 +19,7 @@ export const errors: PolishTranslation<typeof english> = {
   unconfirmed: 'Urządzenie przyjęło zmianę, ale odczyt się nie udał, więc wynik nie jest znany.',
   draftLimit: 'Szkic mieści najwyżej {{limit}} zdarzeń.',
   readFailed: 'Nie udało się odczytać danych z urządzenia. Podejdź bliżej i spróbuj ponownie.',
+  loadFailed: 'Nie udało się otworzyć danych zapisanych w telefonie. Nic nie zostało zmienione.',
   unexpected: 'Nie udało się. Spróbuj ponownie.',
   crash: {
     title: 'Coś poszło nie tak',

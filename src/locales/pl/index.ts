@@ -1,4 +1,5 @@
 import type { en } from '../en';
+import { backups } from './backups';
 import { commandLog } from './commandLog';
 import { common } from './common';
 import { configuration } from './configuration';
@@ -13,6 +14,7 @@ import { formats } from './formats';
 import { lessons } from './lessons';
 import { profiles } from './profiles';
 import { remote } from './remote';
+import { restore } from './restore';
 import { settings } from './settings';
 import { slots } from './slots';
 import { status } from './status';
@@ -22,6 +24,7 @@ import { wifi } from './wifi';
 import { workspace } from './workspace';
 
 export const pl: typeof en = {
+  backups,
   commandLog,
   common,
   configuration,
@@ -34,8 +37,9 @@ export const pl: typeof en = {
   fields,
   formats,
   lessons,
-  remote,
   profiles,
+  remote,
+  restore,
   settings,
   slots,
   status,

@@ -4,7 +4,7 @@ import { parseIdentification } from './commands/identification';
 import { DeviceClient, type DeviceClientCallbacks, type DeviceTransport } from './DeviceClient';
 import { sendAtRequest } from './httpTransport';
 
-export const IDENTIFICATION_TIMEOUT_MS = 3000;
+const IDENTIFICATION_TIMEOUT_MS = 3000;
 export const REQUEST_TIMEOUT_MS = 5000;
 
 export interface IdentifiedDevice {

@@ -1,6 +1,7 @@
 import PQueue from 'p-queue';
 import * as v from 'valibot';
 import { appSettingsSchema } from '../../domain/appSettings';
+import { backupSchema } from '../../domain/backup/backup';
 import { calendarDraftSchema } from '../../domain/calendar/draft';
 import { commandLogEntrySchema } from '../../domain/commandLog';
 import { deviceSchema } from '../../domain/device';
@@ -25,6 +26,7 @@ export function createAppStorage(
     drafts: createRepository('draft', calendarDraftSchema),
     profiles: createRepository('profiles', v.array(profileSchema)),
     commandLogs: createRepository('log', v.array(commandLogEntrySchema)),
+    backups: createRepository('backup', backupSchema),
     settings: createRepository('settings', appSettingsSchema),
     passwords: createPasswordStorage(secureStorage),
     deleteUnreadableRecords,

@@ -5,7 +5,7 @@ import type { KeyValueStorage } from './types';
 const STORAGE_FORMAT_VERSION = 1;
 
 /** The records of one type, each stored whole under the key `<name>:<id>`. */
-export interface Repository<Data> {
+interface Repository<Data> {
   listIds: () => Promise<string[]>;
   /** Resolves null for a missing or unreadable record. */
   readRecord: (id: string) => Promise<Data | null>;

@@ -1,13 +1,14 @@
 import { noop } from 'es-toolkit/function';
 import type { Runtime } from '../runtime';
 
-/** Loads what the device list shows. Drafts, profiles and logs load when they are opened. */
+/** Loads what the device list shows. Every other record loads when it is opened. */
 export async function loadAppData({ stores, storage }: Runtime): Promise<void> {
   try {
     const [deviceIds] = await Promise.all([
       storage.devices.listIds(),
       stores.devices.getState().loadDevices(),
       stores.drafts.getState().countDrafts(),
+      stores.backups.getState().countBackups(),
       stores.settings.getState().loadSettings(),
     ]);
     // A failed purge is repeated at the next start.

@@ -14,35 +14,48 @@ export type SaveResults = {
 
 type SaveValue<Value> = (client: DeviceClient, value: Value) => Promise<WriteResult<Value>>;
 
+const SAVE_FUNCTIONS: { [Part in ConfigurationPart]: SaveValue<ConfigurationValues[Part]> } = {
+  clock: saveClockSettings,
+  timeZone: saveTimeZone,
+};
+
+/** Writes one part and records what the device reads back. */
+export async function writeConfigurationPart<Part extends ConfigurationPart>(
+  { stores }: Runtime,
+  client: DeviceClient,
+  {
+    deviceId,
+    part,
+    expected,
+  }: { deviceId: string; part: Part; expected: ConfigurationValues[Part] },
+): Promise<WriteResult<ConfigurationValues[Part]>> {
+  const { updatePart } = stores.configuration.getState();
+  updatePart(deviceId, part, { isSaving: true });
+  try {
+    const result = await SAVE_FUNCTIONS[part](client, expected);
+    if (result.status === 'verified') updatePart(deviceId, part, { stored: expected });
+    if (result.status === 'mismatch') updatePart(deviceId, part, { stored: result.actual });
+    return result;
+  } finally {
+    updatePart(deviceId, part, { isSaving: false });
+  }
+}
+
 /** Sends each edited part. An edit stays until the device reports an equal value. */
 export async function saveConfiguration(
-  { stores }: Runtime,
+  runtime: Runtime,
   client: DeviceClient,
   deviceId: string,
 ): Promise<SaveResults> {
-  const { getConfiguration, updatePart } = stores.configuration.getState();
-  const configuration = getConfiguration(deviceId);
+  const configuration = runtime.stores.configuration.getState().getConfiguration(deviceId);
 
-  async function savePart<Part extends ConfigurationPart>(
-    part: Part,
-    saveValue: SaveValue<ConfigurationValues[Part]>,
-  ) {
+  async function savePart<Part extends ConfigurationPart>(part: Part) {
     const expected = configuration[part].edit;
     if (expected === null) return null;
-    updatePart(deviceId, part, { isSaving: true });
-    try {
-      const result = await saveValue(client, expected);
-      if (result.status === 'verified') updatePart(deviceId, part, { stored: expected });
-      if (result.status === 'mismatch') updatePart(deviceId, part, { stored: result.actual });
-      return { ...result, expected };
-    } finally {
-      updatePart(deviceId, part, { isSaving: false });
-    }
+    const result = await writeConfigurationPart(runtime, client, { deviceId, part, expected });
+    return { ...result, expected };
   }
 
-  const [clock, timeZone] = await Promise.all([
-    savePart('clock', saveClockSettings),
-    savePart('timeZone', saveTimeZone),
-  ]);
+  const [clock, timeZone] = await Promise.all([savePart('clock'), savePart('timeZone')]);
   return { clock, timeZone };
 }

@@ -12,7 +12,7 @@ import { updateProfile } from './updateProfile';
 /** A mismatch's `actual` is null if the index reads back empty. */
 export type ProfileWriteResult = WriteResult<ProfileFields | null>;
 
-interface ProfileCommand {
+export interface ProfileCommand {
   deviceId: string;
   index: number;
   /** Null deletes the profile. */

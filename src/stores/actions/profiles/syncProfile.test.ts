@@ -3,8 +3,8 @@ import { startConnectedRuntime, waitForWrites } from '../../../../test/support/r
 import { deleteDevice } from '../deleteDevice';
 import { saveProfile } from './localEdits';
 import { refreshProfiles } from './refreshProfiles';
+import { replaceDeviceProfile } from './replaceDeviceProfile';
 import { deleteProfile, sendProfile } from './syncProfile';
-import { writeProfileFields } from './writeProfileFields';
 
 const ORIGINAL = {
   index: 1,
@@ -167,11 +167,17 @@ it('applies a refresh in memory if storage is full', async () => {
 it.each([
   ['replaces a synced profile', ORIGINAL, { ...LATER, syncState: 'synced' }],
   ['keeps an unsent edit', EDITED, { ...EDITED, syncState: 'modified', baseline: LATER }],
-])('writeProfileFields %s', async (_title, savedFields, expected) => {
+])('replaceDeviceProfile %s', async (_title, savedFields, expected) => {
   const { runtime, client, device, saveFields, readStoredProfile } = await startWithProfiles();
   await saveFields(savedFields);
 
-  expect(await writeProfileFields(runtime, client, device.id, LATER)).toEqual({
+  expect(
+    await replaceDeviceProfile(runtime, client, {
+      deviceId: device.id,
+      index: LATER.index,
+      expected: LATER,
+    }),
+  ).toEqual({
     status: 'verified',
   });
   expect(await readStoredProfile()).toMatchObject(expected);

@@ -1,0 +1,62 @@
+export const backups = {
+  title: 'Backups',
+  pickerTitle: 'Choose a backup',
+  hint: 'Set up the next device from a copy',
+  count_one: '{{count}} backup',
+  count_other: '{{count}} backups',
+  deleted: '“{{name}}” deleted',
+  fromDrafts: 'Calendars from drafts',
+  noCalendars: 'Calendars not included',
+  reading: 'Reading the device…',
+  readFirst: 'The device must be read first.',
+  connectToRead: 'Connect to the device to read what it holds.',
+  empty: {
+    title: 'No backups yet',
+    message: 'Connect to a device and choose Back up in its menu, or import a backup file.',
+  },
+  content: {
+    profiles_one: '{{count}} profile',
+    profiles_other: '{{count}} profiles',
+    calendars_one: '{{count}} calendar',
+    calendars_other: '{{count}} calendars',
+    timeZone: 'time zone',
+    clock: 'clock',
+  },
+  parts: {
+    profiles: 'Profiles',
+    calendars: 'Calendars',
+    timeZone: 'Time zone',
+    clock: 'Mechanism and shift',
+    outputLabels: 'Output labels',
+  },
+  create: {
+    title: 'Back up',
+    hint: 'Keep a copy on this phone',
+    save: 'Save backup',
+    done: 'Backup saved',
+    contentTitle: 'In this backup',
+    none: 'None',
+    privacy: 'A backup never holds the Wi-Fi name or password.',
+    draftsTitle: 'Calendars from drafts',
+    draftsHint:
+      "This device can't show what its calendars hold. Choose the draft that matches each one.",
+    noDraft: 'Leave out',
+  },
+  import: {
+    action: 'Import',
+    done: '“{{name}}” imported',
+    refusedTitle: 'Nothing was imported',
+    pickAgain: 'Another file',
+    refusals: {
+      damaged: 'This backup is damaged or incomplete. Share it again from the phone that made it.',
+      foreign: "This isn't a Kurant backup. Choose a .json file that was shared from Backups.",
+      newer: 'This backup comes from a newer version of Kurant. Update the app to open it.',
+      tooLarge: 'This file is larger than 1 MB, the limit for a backup.',
+      unreadable: "The phone couldn't open this file. Save it on the phone first, then try again.",
+      workbook:
+        'This is an archive or a document, not a Kurant backup. If the backup is inside it, unpack it first.',
+      notUtf8:
+        "This file isn't UTF-8 text. If it is a backup that was edited, save it again as UTF-8.",
+    },
+  },
+};

@@ -1,0 +1,91 @@
+import type { restore as english } from '../en/restore';
+import type { PolishTranslation } from '../types';
+
+export const restore: PolishTranslation<typeof english> = {
+  title: 'Przywróć',
+  hint: 'Ustaw to urządzenie z kopii',
+  retry: 'Ponów',
+  profile: 'Profil {{index}}',
+  profileRemoval: 'Usuń profil {{index}}',
+  calendarRemoval: 'Wyczyść kalendarz {{slot}}',
+  outputLabel: 'Nazwa wyjścia {{output}}',
+  time: 'Ustaw czas z telefonu',
+  timeHint: 'Data i godzina',
+  notSelected: 'Nie zaznaczono.',
+  review: {
+    target: 'Do: {{name}} · {{serialNumber}}',
+    writes: 'Z kopii',
+    removals: 'Tylko w urządzeniu',
+    blocked: 'Tego urządzenie nie przyjmie',
+    confirm_one: 'Przywróć {{count}} element',
+    confirm_few: 'Przywróć {{count}} elementy',
+    confirm_many: 'Przywróć {{count}} elementów',
+    confirm_other: 'Przywróć {{count}} elementów',
+    noSelection: 'Nic nie zaznaczono.',
+    fromDrafts: 'Kalendarze w tej kopii wybrano ze szkiców, a nie odczytano z urządzenia.',
+    dialHint: 'Zaznacz tylko wtedy, gdy napędza tę samą tarczę.',
+  },
+  effects: {
+    new: 'Niczego nie zastępuje',
+    same: 'Bez zmian',
+    replaces: 'Zastępuje: {{value}}',
+    unknown: 'Zastępuje całą obecną zawartość',
+  },
+  blockers: {
+    noProfiles: 'Urządzenie nie ma profili.',
+    noCalendar: 'Urządzenie nie ma kalendarza.',
+    noTimeZone: 'Urządzenie nie ma ustawienia strefy czasowej.',
+    noClock: 'Urządzenie nie steruje zegarem.',
+    maxProfileCount: 'Ostatni profil urządzenia ma numer {{value}}.',
+    slotCount: 'Ostatni kalendarz urządzenia ma numer {{value}}.',
+    maxEventCount: 'Za dużo zdarzeń: limit to {{value}}.',
+    name: 'Urządzenie nie zapisze nazwy „{{value}}”.',
+    action: 'Urządzenie nie ma akcji „{{value}}”.',
+    output: 'Urządzenie nie ma wyjścia {{value}}.',
+    inputNo: 'Urządzenie nie ma wejścia {{value}}.',
+    durationSec: 'Urządzenie nie przyjmie czasu {{value}} s.',
+    mechanism: 'Urządzenie nie obsługuje tego mechanizmu.',
+  },
+  statuses: {
+    waiting: 'Czeka',
+    running: 'Wysyłanie',
+    verified: 'Sprawdzono',
+    sent: 'Wysłano',
+    skipped: 'Pominięto',
+    failed: 'Błąd',
+  },
+  causes: {
+    rejected: 'Urządzenie odrzuciło ustawienie.',
+    timeout: 'Brak odpowiedzi, więc wynik nie jest znany.',
+    network: 'Połączenie zerwane, więc wynik nie jest znany.',
+    invalidResponse: 'Nieczytelna odpowiedź, więc wynik nie jest znany.',
+    conflict: 'Odpowiedziało inne urządzenie.',
+    notSent: 'Nie wysłano: brak połączenia.',
+    mismatch: 'Urządzenie zapisało coś innego.',
+    unconfirmed: 'Wysłano, ale wynik nie jest znany.',
+    cancelled: 'Anulowano przed zapisem.',
+    storage: 'Nie udało się zapisać w telefonie.',
+  },
+  summaries: {
+    running: { title: 'Przywracanie…', message: 'Pozostań blisko urządzenia.' },
+    verified: {
+      title: 'Przywrócono i sprawdzono',
+      message: 'Wszystko, co wysłano, zgadza się z odczytem.',
+    },
+    sent: {
+      title: 'Wysłano ustawienia z kopii',
+      message:
+        'Urządzenie przyjęło wszystko, co wysłano. Elementów oznaczonych „Wysłano” nie pozwala sprawdzić.',
+    },
+    failed: {
+      title: 'Przywracanie niedokończone',
+      message: 'Ponowienie wyśle tylko brakujące elementy.',
+    },
+  },
+  record: {
+    share: 'Protokół',
+    title: 'Protokół przekazania',
+    facts:
+      'Urządzenie: {{name}} ({{model}})\nNumer seryjny: {{serialNumber}}\nOprogramowanie: {{firmware}}\nData: {{date}}\nKopia: {{backupName}}',
+  },
+};
