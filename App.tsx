@@ -6,6 +6,7 @@ import { ConfirmationProvider } from './src/components/app/ConfirmationProvider'
 import { ErrorBoundary } from './src/components/app/ErrorBoundary';
 import { LanguageProvider } from './src/components/app/LanguageProvider';
 import { ModalHost } from './src/components/app/ModalHost';
+import { SnackbarTimer } from './src/components/app/SnackbarTimer';
 import { StartupGate } from './src/components/app/StartupGate';
 import { ThemeProvider } from './src/components/app/ThemeProvider';
 import { RuntimeProvider } from './src/context/RuntimeContext';
@@ -21,6 +22,7 @@ export function App({ services }: { services: AppServices }) {
             <LanguageProvider>
               <ThemeProvider>
                 <StatusBar style="light" />
+                <SnackbarTimer />
                 <ErrorBoundary>
                   <ConfirmationProvider>
                     <ModalHost>

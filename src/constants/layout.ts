@@ -10,6 +10,3 @@ export const CONTENT_COLUMN: ViewStyle = {
   maxWidth: MAX_CONTENT_WIDTH,
   alignSelf: 'center',
 };
-
-/** The bottom padding lets the last row scroll clear of a floating button or a snackbar. */
-export const CONTENT_PADDING = { padding: SPACING.lg, paddingBottom: 88 };

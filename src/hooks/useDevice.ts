@@ -15,5 +15,5 @@ export function useDeviceName(device: Device | undefined): string {
   );
   if (!device) return '';
   const serialSuffix = device.serialNumber.slice(-SERIAL_SUFFIX_LENGTH);
-  return isAmbiguous ? `${device.name} (…${serialSuffix})` : device.name;
+  return isAmbiguous ? `${device.name} #${serialSuffix}` : device.name;
 }

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { getISODay } from 'date-fns/getISODay';
 import { enUS } from 'date-fns/locale/en-US';
 import { pl } from 'date-fns/locale/pl';
 import { parseISO } from 'date-fns/parseISO';
@@ -33,7 +34,8 @@ export function createFormatters(t: TFunction, language: string) {
     return isRange ? `${names[0]}–${names.at(-1)}` : names.join(', ');
   }
 
-  const formatFullDate = (date: Date) => upperFirst(formatDate(date, 'EEE, d MMM yyyy'));
+  const formatFullDate = (date: Date) =>
+    `${formatWeekday(getISODay(date), 'short')}, ${formatDate(date, 'd MMM yyyy')}`;
 
   const formatDateRule = (rule: DateRule) =>
     rule.dateMode === 'date' ? formatFullDate(parseISO(rule.date)) : formatWeekdays(rule.weekdays);

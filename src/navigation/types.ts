@@ -8,7 +8,7 @@ export type ConnectDestination =
   | { name: 'Draft'; params: { draftId: string; shouldUpload: true } }
   | { name: 'Restore'; params: { backupId: string } };
 
-/** The open workspace and the slot selected in it. Both are absent outside a workspace. */
+/** The open workspace, if any, and the slot that the user has chosen in it, if any. */
 export interface CalendarScope {
   deviceId?: string;
   slot?: number;

@@ -8,7 +8,7 @@ import { useStatusQuery } from '../components/status/useStatusQuery';
 import type { Device } from '../domain/device';
 
 export function CalendarScreen({ device }: { device: Device }) {
-  const [slot, setSlot] = useState(1);
+  const [slot, setSlot] = useState<number>();
   const statusQuery = useStatusQuery(device);
   const slots = useSlots(device);
 
@@ -21,7 +21,7 @@ export function CalendarScreen({ device }: { device: Device }) {
     <DraftList workspace={{ device, slot, ...slots, query: { ...slots.query, refreshData } }}>
       <View>
         {statusQuery.status !== 'offline' && <CalendarTimeWarning device={device} />}
-        <SlotPanel device={device} slot={slot} slots={slots} onSlotChange={setSlot} />
+        <SlotPanel device={device} slot={slot ?? 1} slots={slots} onSlotChange={setSlot} />
       </View>
     </DraftList>
   );

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSilentHost } from '../../dev/simulator/devices';
+import { getPlatformRole } from '../../src/components/common/platformRole';
 import { openWorkspace, renderApp } from '../support/app';
 import { createEnvironment, listSentLines } from '../support/environment';
 import { connectManually, pressButton } from '../support/interactions';
@@ -24,7 +25,7 @@ it('check 2: opens Wi-Fi setup after a manual connect and saves the device with 
 
   await connectManually(environment.simulator.device);
 
-  expect(await screen.findByRole('tab', { name: 'Wi-Fi setup' })).toBeSelected();
+  expect(await screen.findByRole(getPlatformRole('tab'), { name: 'Wi-Fi setup' })).toBeSelected();
   await pressButton('Disconnect');
   expect(await screen.findByRole('button', { name: 'School bells' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Password saved')).toBeOnTheScreen();
@@ -36,7 +37,7 @@ it('check 3: reopens the last tab without a password prompt', async () => {
   await pressButton('Disconnect');
   await pressButton('School bells');
 
-  expect(await screen.findByRole('tab', { name: 'Calendar' })).toBeSelected();
+  expect(await screen.findByRole(getPlatformRole('tab'), { name: 'Calendar' })).toBeSelected();
 });
 
 it('check 12: sends only the identification to a host that does not answer it', async () => {

@@ -43,7 +43,7 @@ it('lists the most recently connected device first', async () => {
 it('tells devices with one name apart by their serial numbers', async () => {
   await renderSavedDevices(createControllers(2));
 
-  expect(screen.getByText('Controller (…1000)')).toBeOnTheScreen();
+  expect(screen.getByText('Controller #1000')).toBeOnTheScreen();
 });
 
 it('has no search field for eight devices', async () => {
@@ -57,7 +57,7 @@ it('filters nine devices by the search text', async () => {
 
   await enterText('Search devices', 'ctrl-3');
 
-  expect(screen.getByText(/^Controller/)).toHaveTextContent('Controller (…1003)');
+  expect(screen.getByText(/^Controller/)).toHaveTextContent('Controller #1003');
 });
 
 it('renames a device', async () => {

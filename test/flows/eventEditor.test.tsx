@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { openOfflineDraft, readStoredEvents } from '../support/app';
 import { buildEvent } from '../support/builders';
 import { fillStorage } from '../support/environment';
@@ -43,6 +43,17 @@ it.each([
   await pressButton('Save');
 
   expect(await readStoredEvents(environment)).toMatchObject([buildEvent(expectedFields)]);
+});
+
+it('saves the number that a wheel shows before it has settled', async () => {
+  const environment = await openEventEditor();
+  const wheel = within(screen.getByRole('adjustable', { name: 'Duration, seconds' }));
+  const item = wheel.getByText('05', { includeHiddenElements: true });
+
+  await act(async () => fireEvent(item, 'valueChanging', { item: { value: 9 } }));
+  await pressButton('Save');
+
+  expect(await readStoredEvents(environment)).toMatchObject([{ durationSec: 9 }]);
 });
 
 it('fixes an invalid name with one tap', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGateController, createSchoolBells } from '../../dev/simulator/devices';
+import { getPlatformRole } from '../../src/components/common/platformRole';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/domain/remote/command';
 import { openWorkspace, seedDevice, seedDraft } from '../support/app';
 import { buildEvent } from '../support/builders';
@@ -145,7 +146,7 @@ describe('banner of a failed Off', () => {
     await pressButton('Disconnect');
     await pressButton('Gate controller');
 
-    await screen.findByRole('tab', { name: 'Remote control' });
+    await screen.findByRole(getPlatformRole('tab'), { name: 'Remote control' });
     expect(screen.queryByText(BANNER_TEXT)).toBeNull();
   });
 });

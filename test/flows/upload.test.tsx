@@ -6,6 +6,7 @@ import {
   openWorkspace,
   readStoredDrafts,
   readStoredEvents,
+  seedDraft,
 } from '../support/app';
 import { buildEvent, buildEvents } from '../support/builders';
 import { fillStorage } from '../support/environment';
@@ -57,6 +58,17 @@ it('links the draft to the slot that it was uploaded to', async () => {
   expect(await readStoredDrafts(environment)).toMatchObject([
     { deviceId: environment.device.id, targetSlot: 2 },
   ]);
+});
+
+it("proposes the draft's own slot while no slot has been chosen", async () => {
+  await openWorkspace('Calendar', {
+    prepareData: (environment, device) =>
+      seedDraft(environment, { events: buildEvents(1), deviceId: device.id, targetSlot: 3 }),
+  });
+
+  await pressButton('Upload: Timetable');
+
+  expect(await screen.findByText('Upload to Calendar 3?')).toBeOnTheScreen();
 });
 
 it('says "sent" where the firmware cannot read back', async () => {

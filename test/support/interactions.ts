@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Calendar } from 'react-native-paper-dates';
+import { getPlatformRole } from '../../src/components/common/platformRole';
 
 /** Waits until the control is on screen and enabled, and presses it. */
 export async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name, disabled: false });
+  const control = await screen.findByRole(getPlatformRole(role), { name, disabled: false });
   await act(async () => fireEvent.press(control));
 }
 

@@ -9,7 +9,7 @@ import { useConfigurationFormatters } from '../configuration/useConfigurationFor
 
 export function BackupContentSection({ content }: { content: BackupContent }) {
   const { t } = useTranslation();
-  const { formatClockSettings, formatZoneSettings } = useConfigurationFormatters();
+  const { formatClockSettings, formatZoneSummary } = useConfigurationFormatters();
   const { profiles, calendars, timeZone, clock, outputLabels } = content;
 
   const calendarTexts = calendars.map(
@@ -19,7 +19,7 @@ export function BackupContentSection({ content }: { content: BackupContent }) {
   const rows = [
     { name: 'profiles', icon: 'tune-variant', text: profiles.map(({ name }) => name).join(', ') },
     { name: 'calendars', icon: 'calendar-month', text: calendarTexts.join('\n') },
-    { name: 'timeZone', icon: 'earth', text: timeZone && formatZoneSettings(timeZone) },
+    { name: 'timeZone', icon: 'earth', text: timeZone && formatZoneSummary(timeZone) },
     { name: 'clock', icon: 'clock-outline', text: clock && formatClockSettings(clock) },
     {
       name: 'outputLabels',

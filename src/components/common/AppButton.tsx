@@ -1,9 +1,12 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { Button } from 'react-native-paper';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import type { ColorName } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import type { IconName } from './AppIcon';
+import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
+
+const ICON_SIZE = 18;
 
 export interface AppButtonProps {
   label: string;
@@ -19,45 +22,67 @@ export interface AppButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Built on TouchableRipple, because Paper's Button cuts its label off at one line. */
 export function AppButton({
   label,
   onPress,
   mode = 'text',
   icon,
-  color,
+  color = mode === 'contained' ? 'onPrimary' : 'primary',
   accessibilityLabel = label,
   isDisabled = false,
   isBusy = false,
   style,
 }: AppButtonProps) {
   const { colors } = useAppTheme();
+  const isEnabled = !isDisabled && !isBusy;
+  const labelColor = isEnabled ? color : 'onSurfaceDisabled';
+  const modeStyles = {
+    contained: { backgroundColor: isEnabled ? colors.primary : colors.surfaceDisabled },
+    'contained-tonal': {
+      backgroundColor: isEnabled ? colors.primaryContainer : colors.surfaceDisabled,
+      borderRadius: RADIUS.field,
+    },
+    outlined: { borderWidth: 1, borderColor: isEnabled ? colors.outline : colors.surfaceDisabled },
+    text: { paddingHorizontal: SPACING.sm },
+  };
+
   return (
-    <Button
-      compact
-      mode={mode}
-      icon={icon}
-      textColor={color && colors[color]}
-      accessibilityLabel={accessibilityLabel}
-      disabled={isDisabled || isBusy}
-      loading={isBusy}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={!isEnabled}
       onPress={() => onPress()}
-      style={[styles.button, mode === 'contained-tonal' && styles.tonalButton, style]}
-      contentStyle={[
-        styles.content,
-        mode !== 'text' && styles.paddedContent,
-        mode === 'outlined' && styles.outlinedContent,
-      ]}
+      style={[styles.button, modeStyles[mode], style]}
     >
-      {label}
-    </Button>
+      <View style={styles.content}>
+        {isBusy && <ActivityIndicator size={ICON_SIZE} color={colors[labelColor]} />}
+        {!isBusy && icon && <AppIcon name={icon} size={ICON_SIZE} color={labelColor} />}
+        <AppText variant="labelLarge" color={labelColor} isCentered style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: RADIUS.pill, maxWidth: '100%' },
-  tonalButton: { borderRadius: RADIUS.field },
-  content: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
-  paddedContent: { paddingHorizontal: SPACING.xs },
-  // The border makes up the rest of the height.
-  outlinedContent: { minHeight: MIN_TOUCH_SIZE - 2 },
+  button: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  label: { flexShrink: 1 },
 });

@@ -2,17 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRuntime } from '../../hooks/useRuntime';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
-const SHORT_DURATION_MS = 4000;
-const LONG_DURATION_MS = 9000;
-
 export function AppSnackbar() {
   const { message, messageCount, dismissMessage } = useStore(useRuntime().stores.snackbar);
-  useAnnouncement(message?.text);
   if (!message) return null;
 
   const { tone, text, action } = message;
@@ -21,7 +16,7 @@ export function AppSnackbar() {
     <Snackbar
       key={messageCount}
       visible
-      duration={isError || action ? LONG_DURATION_MS : SHORT_DURATION_MS}
+      duration={Infinity}
       action={action && { ...action, contentStyle: styles.action }}
       onDismiss={() => dismissMessage(message)}
       wrapperStyle={styles.wrapper}

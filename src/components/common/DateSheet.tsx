@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, en, pl, registerTranslation } from 'react-native-paper-dates';
 import { SPACING } from '../../constants/layout';
-import { BottomSheet } from './BottomSheet';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { AppButton } from './AppButton';
+import { AppModal } from './AppModal';
+import { AppText } from './AppText';
 
 registerTranslation('en', en);
 registerTranslation('pl', pl);
@@ -14,14 +17,15 @@ interface DateSheetProps {
   onClose: () => void;
 }
 
+/** Not a BottomSheet, whose scroll view would take the drags meant for the list of years. */
 export function DateSheet({ title, value, onSubmit, onClose }: DateSheetProps) {
   const { t, i18n } = useTranslation();
+  useAnnouncement(title);
   return (
-    <BottomSheet
-      title={title}
-      secondaryAction={{ label: t('common.cancel'), onPress: onClose }}
-      onDismiss={onClose}
-    >
+    <AppModal placement="bottom" onDismiss={onClose}>
+      <AppText role="heading" variant="headlineSmall" style={styles.title}>
+        {title}
+      </AppText>
       <View style={styles.calendar}>
         <Calendar
           mode="single"
@@ -34,9 +38,16 @@ export function DateSheet({ title, value, onSubmit, onClose }: DateSheetProps) {
           }}
         />
       </View>
-    </BottomSheet>
+      <View style={styles.footer}>
+        <AppButton mode="outlined" label={t('common.cancel')} onPress={onClose} />
+      </View>
+    </AppModal>
   );
 }
 
-// The calendar fills its parent, which must fit a month of six weeks.
-const styles = StyleSheet.create({ calendar: { height: 430, marginHorizontal: -SPACING.lg } });
+const styles = StyleSheet.create({
+  title: { paddingTop: SPACING.xl, paddingHorizontal: SPACING.lg },
+  // The calendar fills its parent, which must fit a month of six weeks.
+  calendar: { height: 430, flexShrink: 1 },
+  footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

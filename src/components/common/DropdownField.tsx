@@ -1,17 +1,23 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import type { FieldMessageProps } from './FieldMessage';
+import { type DropdownOption, OptionSheet } from './OptionSheet';
 import { PickerField } from './PickerField';
+import { getPlatformRole } from './platformRole';
 
-export interface DropdownOption<Value> {
-  value: Value;
-  label: string;
-}
+const VISIBLE_OPTION_COUNT = 7;
 
 interface DropdownFieldProps<Value> extends FieldMessageProps {
   label: string;
@@ -30,10 +36,14 @@ export function DropdownField<Value extends string | number>(props: DropdownFiel
   const anchorRef = useRef<View>(null);
   const dropdownRef = useRef<IDropdownRef>(null);
   const [openDirection, setOpenDirection] = useState<'top' | 'bottom' | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
-  // The library opens upwards only when fewer than two options would fit below the field.
-  function openList() {
+  async function openList() {
+    if (Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled())) {
+      return setIsSheetOpen(true);
+    }
+    // The library opens upwards only when fewer than two options would fit below the field.
     anchorRef.current?.measureInWindow((_x, y) => {
       setOpenDirection(y > windowHeight / 2 ? 'top' : 'bottom');
       dropdownRef.current?.open();
@@ -56,7 +66,7 @@ export function DropdownField<Value extends string | number>(props: DropdownFiel
         dropdownPosition={openDirection ?? 'bottom'}
         mode="auto"
         inverted={false}
-        autoScroll={false}
+        autoScroll={options.findIndex((option) => option.value === value) >= VISIBLE_OPTION_COUNT}
         activeColor={colors.primaryContainer}
         onBlur={() => setOpenDirection(null)}
         onChange={(option: DropdownOption<Value>) => onChange(option.value)}
@@ -78,22 +88,33 @@ export function DropdownField<Value extends string | number>(props: DropdownFiel
   );
 
   return (
-    <PickerField
-      {...fieldProps}
-      role="combobox"
-      aria-expanded={openDirection !== null}
-      valueText={valueText ?? selectedOption?.label ?? String(value)}
-      icon="menu-down"
-      anchor={dropdown}
-      onPress={openList}
-    />
+    <>
+      <PickerField
+        {...fieldProps}
+        role={getPlatformRole('combobox')}
+        aria-expanded={openDirection !== null}
+        valueText={valueText ?? selectedOption?.label ?? String(value)}
+        icon="menu-down"
+        anchor={dropdown}
+        onPress={openList}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          value={value}
+          options={options}
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   trigger: { flex: 1 },
   hidden: { display: 'none' },
-  list: { borderRadius: RADIUS.field, overflow: 'hidden' },
+  // The library adds Android's status bar to a position that already includes it edge to edge.
+  list: { top: -(StatusBar.currentHeight ?? 0), borderRadius: RADIUS.field, overflow: 'hidden' },
   option: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { Tone } from '../../constants/theme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 import { SignalRings } from './SignalRings';
-
-const MIN_TALL_WINDOW_HEIGHT = 700;
 
 interface StateSummaryProps {
   icon: IconName;
@@ -21,13 +20,13 @@ interface StateSummaryProps {
 /** A large icon above a centred title and message. */
 export function StateSummary(props: StateSummaryProps) {
   const { icon, title, message, tone, hasSignalRings, children } = props;
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { isShort } = useWindowClass();
   return (
     <View style={styles.summary}>
       {hasSignalRings ? (
-        <SignalRings icon={icon} size={isTall ? 168 : 104} />
+        <SignalRings icon={icon} size={isShort ? 104 : 168} />
       ) : (
-        <IconBadge icon={icon} tone={tone} size={isTall ? 88 : 64} />
+        <IconBadge icon={icon} tone={tone} size={isShort ? 64 : 88} />
       )}
       <AppText role="heading" variant="headlineSmall" isCentered style={styles.title}>
         {title}

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { RADIUS } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { IconName } from './AppIcon';
 
 interface FloatingButtonProps {
@@ -14,11 +15,15 @@ interface FloatingButtonProps {
 
 export function FloatingButton({ label, onPress, icon = 'plus', isTonal }: FloatingButtonProps) {
   const { colors } = useAppTheme();
+  const { isShort, hasLargeText } = useWindowClass();
+  // With its label the button would cover too much of a small screen. A plus needs no label.
+  const isLabelHidden = icon === 'plus' && (isShort || hasLargeText);
   const backgroundColor = isTonal ? colors.primaryContainer : colors.primary;
   return (
     <FAB
       icon={icon}
-      label={label}
+      label={isLabelHidden ? '' : label}
+      accessibilityLabel={label}
       color={isTonal ? colors.primary : colors.onPrimary}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor }]}

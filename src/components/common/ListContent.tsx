@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { type Ref, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CONTENT_COLUMN, CONTENT_PADDING } from '../../constants/layout';
+import { CONTENT_COLUMN, SPACING } from '../../constants/layout';
+import { ScreenLayoutContext } from '../../context/ScreenLayoutContext';
 import type { DeviceQuery } from '../../hooks/useDeviceQuery';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -16,6 +17,7 @@ interface ListContentProps<Item> extends FlashListProps<Item> {
 
 /** The scrolling column of a screen whose list can be long. Wrap each row in a CardSegment. */
 export function ListContent<Item>({ query, ...listProps }: ListContentProps<Item>) {
+  const { overlayHeight } = use(ScreenLayoutContext);
   const refreshControl = useRefreshControl(query);
   return (
     <View style={styles.column}>
@@ -23,7 +25,7 @@ export function ListContent<Item>({ query, ...listProps }: ListContentProps<Item
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={CONTENT_POSITION}
-        contentContainerStyle={CONTENT_PADDING}
+        contentContainerStyle={{ padding: SPACING.lg, paddingBottom: overlayHeight }}
         refreshControl={refreshControl}
         {...listProps}
       />

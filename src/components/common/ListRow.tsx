@@ -5,6 +5,7 @@ import { SPACING } from '../../constants/layout';
 import type { ColorName } from '../../constants/theme';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { getPlatformRole } from './platformRole';
 
 export interface ListRowProps extends Pick<
   AccessibilityProps,
@@ -37,6 +38,7 @@ export function ListRow({
   onPress,
   trailing = onPress && <AppIcon name="chevron-right" />,
   children,
+  role = 'button',
   isDisabled = false,
   onLongPress,
   ...accessibilityProps
@@ -66,7 +68,7 @@ export function ListRow({
   if (!onPress) return content;
   return (
     <TouchableRipple
-      role="button"
+      role={getPlatformRole(role)}
       {...accessibilityProps}
       disabled={isDisabled}
       onPress={() => onPress()}

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { CONTENT_COLUMN, SPACING } from '../../constants/layout';
-import { FooterHeightContext } from '../../context/FooterHeightContext';
+import { ScreenLayoutContext } from '../../context/ScreenLayoutContext';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { AppSnackbar } from './AppSnackbar';
@@ -24,14 +24,19 @@ export function Screen({ header, footer, floatingButton, children }: ScreenProps
   const { padding, keyboardOverlap } = useBottomInset();
   const keyboardOffset = { opened: keyboardOverlap };
   const [footerHeight, setFooterHeight] = useState(0);
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  const layout = useMemo(() => ({ footerHeight, overlayHeight }), [footerHeight, overlayHeight]);
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {header}
       <View style={styles.fill}>
-        <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+        <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
         <KeyboardStickyView offset={keyboardOffset} style={styles.overlay}>
-          <View style={styles.overlayColumn}>
+          <View
+            style={styles.overlayColumn}
+            onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+          >
             {floatingButton}
             {isFocused && <AppSnackbar />}
           </View>

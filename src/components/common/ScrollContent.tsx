@@ -1,8 +1,8 @@
 import { type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { CONTENT_COLUMN, CONTENT_PADDING, SPACING } from '../../constants/layout';
-import { FooterHeightContext } from '../../context/FooterHeightContext';
+import { CONTENT_COLUMN, SPACING } from '../../constants/layout';
+import { ScreenLayoutContext } from '../../context/ScreenLayoutContext';
 import type { DeviceQuery } from '../../hooks/useDeviceQuery';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -17,14 +17,14 @@ interface ScrollContentProps {
 
 /** The scrolling column of a screen. It keeps the focused field above the keyboard and footer. */
 export function ScrollContent({ query, children }: ScrollContentProps) {
-  const footerHeight = use(FooterHeightContext);
+  const { footerHeight, overlayHeight } = use(ScreenLayoutContext);
   const refreshControl = useRefreshControl(query);
   return (
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: overlayHeight }]}
     >
       {children}
     </KeyboardAwareScrollView>
@@ -32,5 +32,5 @@ export function ScrollContent({ query, children }: ScrollContentProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, ...CONTENT_PADDING, flexGrow: 1, gap: SPACING.md },
+  content: { ...CONTENT_COLUMN, padding: SPACING.lg, flexGrow: 1, gap: SPACING.md },
 });

@@ -89,7 +89,8 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink as well, Yoga would give the title a basis of 0 and never wrap the row.
+  title: { flexGrow: 1 },
   controls: { flexDirection: 'row', alignItems: 'center' },
   value: { minWidth: 72 },
 });

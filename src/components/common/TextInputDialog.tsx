@@ -55,7 +55,8 @@ export function TextInputDialog(props: TextInputDialogProps) {
         {...fieldProps}
         autoFocus
         selectTextOnFocus
-        value={value}
+        // A portal delivers props one commit late, which would undo each keystroke for a frame.
+        defaultValue={initialValue}
         error={error}
         onChangeText={changeValue}
         onSubmitEditing={() => submitValue()}

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import { splitSeconds, sumTimeParts } from '../../domain/time';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { NumberWheel, WHEEL_ITEM_HEIGHT } from './NumberWheel';
+import { NumberWheel } from './NumberWheel';
+import { WHEEL_ITEM_HEIGHT } from './WheelItem';
 
 const WHEELS = [
   { part: 'hours', unit: 'h', max: 23 },

@@ -47,11 +47,7 @@ export function ConnectFailure({
   return (
     <ConnectLayout
       target={target}
-      secondaryButton={
-        target.deviceId !== null && (
-          <AppButton mode="outlined" label={t('devices.openOffline')} onPress={onOpenWorkspace} />
-        )
-      }
+      onOpenOffline={onOpenWorkspace}
       primaryButton={
         <AppButton mode="contained" label={t('common.tryAgain')} onPress={retryConnection} />
       }

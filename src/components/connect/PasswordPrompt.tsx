@@ -51,11 +51,7 @@ export function PasswordPrompt({ target, failedMethod, onOpenWorkspace }: Passwo
   return (
     <ConnectLayout
       target={target}
-      secondaryButton={
-        target.deviceId !== null && (
-          <AppButton mode="outlined" label={t('devices.openOffline')} onPress={onOpenWorkspace} />
-        )
-      }
+      onOpenOffline={onOpenWorkspace}
       primaryButton={
         <AppButton
           mode="contained"

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSsidPrefixes } from '../../hooks/useSsidPrefixes';
 import { connectDevice } from '../../stores/actions/connection/connectDevice';
 import type { ConnectionTarget } from '../../stores/connectionStore';
 import { AppButton } from '../common/AppButton';
@@ -17,7 +17,7 @@ export function SystemJoinPrompt({ target }: { target: ConnectionTarget }) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { systemSettingsService, wifiService } = runtime.services;
-  const { ssidPrefixes } = useStore(runtime.stores.settings, (state) => state.settings);
+  const { prefixes } = useSsidPrefixes();
 
   const [openWifiSettings] = useAsyncAction(() => systemSettingsService.openSettings('wifi'));
   const probeDevice = () => void connectDevice(runtime, target, { kind: 'systemSettings' });
@@ -26,9 +26,7 @@ export function SystemJoinPrompt({ target }: { target: ConnectionTarget }) {
   const steps = [
     t('connect.system.openStep'),
     target.ssid === ''
-      ? t('connect.system.choosePrefixStep', {
-          prefixes: ssidPrefixes.join(t('devices.prefixSeparator')),
-        })
+      ? t('connect.system.choosePrefixStep', { prefixes })
       : t('connect.system.chooseStep', { ssid: target.ssid }),
     t('connect.system.returnStep'),
   ];

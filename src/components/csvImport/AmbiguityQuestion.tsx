@@ -7,10 +7,10 @@ import {
 } from '../../domain/csv/types';
 import { parseTime, shortenTime } from '../../domain/time';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppIcon } from '../common/AppIcon';
 import { RowCard } from '../common/Card';
 import { IconBadge } from '../common/IconBadge';
 import { ListRow } from '../common/ListRow';
+import { RadioRow } from '../common/RadioRow';
 
 interface AmbiguityQuestionProps {
   ambiguity: CsvAmbiguity;
@@ -38,19 +38,11 @@ export function AmbiguityQuestion({ ambiguity, choices, onChange }: AmbiguityQue
       />
       {candidates.map((candidate, index) => {
         const choice = AMBIGUITY_CHOICES[kind][index];
-        const isSelected = choice === choices?.[kind];
         return (
-          <ListRow
+          <RadioRow
             key={choice}
-            role="radio"
-            aria-checked={isSelected}
             title={formatCandidate(candidate)}
-            trailing={
-              <AppIcon
-                name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                color={isSelected ? 'primary' : 'outline'}
-              />
-            }
+            isSelected={choice === choices?.[kind]}
             onPress={() => onChange({ ...choices, [kind]: choice })}
           />
         );

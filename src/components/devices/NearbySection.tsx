@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { matchesSsidPrefix, mergeAccessPoints, type NearbyNetwork } from '../../domain/accessPoint';
+import { mergeAccessPoints, type NearbyNetwork } from '../../domain/accessPoint';
 import { type Device, getExpectedSsid } from '../../domain/device';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useConnectNavigation } from '../../hooks/useConnectNavigation';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useSsidPrefixes } from '../../hooks/useSsidPrefixes';
 import type { ConnectDestination } from '../../navigation/types';
 import { createNetworkTarget } from '../../stores/actions/connection/connectDevice';
 import { RowCard } from '../common/Card';
@@ -27,12 +26,11 @@ interface NearbySectionProps {
 export function NearbySection({ scan, devices, destination, onScan }: NearbySectionProps) {
   const { t } = useTranslation();
   const { startConnection, openPrompt } = useConnectNavigation(destination);
-  const { ssidPrefixes } = useStore(useRuntime().stores.settings, (state) => state.settings);
-  const prefixes = ssidPrefixes.join(t('devices.prefixSeparator'));
+  const { prefixes, matchesPrefix } = useSsidPrefixes();
 
   const savedSsids = new Set(devices.map(getExpectedSsid));
   const networks = mergeAccessPoints(scan.status === 'scanned' ? scan.accessPoints : [])
-    .filter(({ ssid }) => savedSsids.has(ssid) || matchesSsidPrefix(ssid, ssidPrefixes))
+    .filter(({ ssid }) => savedSsids.has(ssid) || matchesPrefix(ssid))
     .filter(({ ssid, accessPointCount }) => !savedSsids.has(ssid) || accessPointCount > 1);
   const title =
     scan.status === 'scanned'

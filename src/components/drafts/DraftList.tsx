@@ -20,7 +20,7 @@ import { NewDraftButton } from './NewDraftButton';
 interface DraftListProps {
   header?: ReactNode;
   /** Absent outside a workspace. */
-  workspace?: DeviceSlots & { device: Device; slot: number };
+  workspace?: DeviceSlots & { device: Device; slot: number | undefined };
   /** Shown above the drafts. */
   children?: ReactNode;
 }

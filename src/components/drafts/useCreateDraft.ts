@@ -13,7 +13,7 @@ export function useCreateDraft(scope: CalendarScope) {
       title: createUniqueTitle(title, titles),
       events,
       deviceId: scope.deviceId,
-      targetSlot: scope.slot,
+      targetSlot: scope.deviceId === undefined ? null : (scope.slot ?? 1),
     });
     return { ...scope, draftId: id };
   };

@@ -1,9 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../common/AppText';
-import { BottomSheet } from '../common/BottomSheet';
-import { IconBadge } from '../common/IconBadge';
-import { SendProgressBar } from '../common/SendProgressBar';
+import { ProgressSheet } from '../common/ProgressSheet';
 
 export interface SendProgressSheetProps {
   /** The name of the profile in flight. */
@@ -13,24 +9,14 @@ export interface SendProgressSheetProps {
   onCancel: () => void;
 }
 
-export function SendProgressSheet({ name, onCancel, ...counts }: SendProgressSheetProps) {
+export function SendProgressSheet({ name, ...progressProps }: SendProgressSheetProps) {
   const { t } = useTranslation();
-  const [isCancelling, setIsCancelling] = useState(false);
-
-  function cancelSending() {
-    setIsCancelling(true);
-    onCancel();
-  }
-
   return (
-    <BottomSheet
-      icon={<IconBadge icon="send" size={48} />}
+    <ProgressSheet
+      {...progressProps}
+      icon="send"
       title={t('profiles.sendAll.progressTitle')}
-      secondaryAction={{ label: t('common.cancel'), isBusy: isCancelling, onPress: cancelSending }}
-      onDismiss={null}
-    >
-      <SendProgressBar {...counts} />
-      <AppText color="onSurfaceVariant">{t('profiles.sendAll.stage', { name })}</AppText>
-    </BottomSheet>
+      stageText={t('profiles.sendAll.stage', { name })}
+    />
   );
 }

@@ -20,7 +20,7 @@ interface ChangeTexts {
 export function usePartFormatters(device: Device) {
   const { t } = useTranslation();
   const { formatOutputAction } = useOutputs(device);
-  const { formatClockSettings, formatZoneSettings } = useConfigurationFormatters();
+  const { formatClockSettings, formatZoneSummary } = useConfigurationFormatters();
 
   const formatProfile = (profile: ProfileFields) =>
     `${profile.name} · ${formatOutputAction(profile)}`;
@@ -75,7 +75,7 @@ export function usePartFormatters(device: Device) {
           t('backups.parts.timeZone'),
           change.settings,
           change.current,
-          formatZoneSettings,
+          formatZoneSummary,
         );
       case 'time':
         return { title: t('restore.time'), value: t('restore.timeHint') };

@@ -45,14 +45,18 @@ export function useTimeZoneFormatters() {
 
   /** Gives the zone and its daylight saving rule, so that any two settings read differently. */
   function formatZoneSettings(settings: TimeZoneSettings): string {
-    const { dstEnabled, dstRule } = settings;
-    const summary = t(dstEnabled ? 'timeZone.withDst' : 'timeZone.withoutDst', {
-      zone: formatZone(settings),
-    });
+    const { dstRule } = settings;
+    const summary = formatZoneSummary(settings);
     return dstRule
       ? `${summary} ${t('timeZone.rule.labelled', { rule: formatDstRule(dstRule) })}`
       : summary;
   }
 
-  return { formatDstRule, formatZone, formatZoneSettings };
+  /** Like formatZoneSettings, without the rule. */
+  function formatZoneSummary(settings: TimeZoneSettings): string {
+    const zone = formatZone(settings);
+    return t(settings.dstEnabled ? 'timeZone.withDst' : 'timeZone.withoutDst', { zone });
+  }
+
+  return { formatDstRule, formatZone, formatZoneSettings, formatZoneSummary };
 }

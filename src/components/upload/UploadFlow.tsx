@@ -5,8 +5,8 @@ import { validateEvents } from '../../domain/calendar/validateEvents';
 import type { Device } from '../../domain/device';
 import { hasCapability } from '../../domain/firmware';
 import { BottomSheet } from '../common/BottomSheet';
+import { ProgressSheet } from '../common/ProgressSheet';
 import { UploadBlockedSheet } from './UploadBlockedSheet';
-import { UploadProgressSheet } from './UploadProgressSheet';
 import { UploadResultSheet } from './UploadResultSheet';
 import { UploadReviewSheet } from './UploadReviewSheet';
 import { useUploadRun } from './useUploadRun';
@@ -14,7 +14,7 @@ import { useUploadRun } from './useUploadRun';
 interface UploadFlowProps {
   draft: CalendarDraft;
   device: Device;
-  /** The slot selected on the Calendar tab, if the upload started there. */
+  /** The slot that the user chose on the Calendar tab. Without one, the draft's own slot is used. */
   selectedSlot: number | undefined;
   onClose: () => void;
 }
@@ -29,7 +29,17 @@ export function UploadFlow({ draft, device, selectedSlot, onClose }: UploadFlowP
   const { run, startRun } = useUploadRun(draft, device, slot);
 
   if (run?.status === 'running') {
-    return <UploadProgressSheet slot={slot} progress={run.progress} onCancel={run.cancelRun} />;
+    const { stage, ...counts } = run.progress;
+    return (
+      <ProgressSheet
+        {...counts}
+        icon="upload"
+        title={t('upload.progressTitle', { slot })}
+        stageText={t(`upload.stages.${stage}`)}
+        canCancel={stage === 'sending'}
+        onCancel={run.cancelRun}
+      />
+    );
   }
   if (run?.status === 'finished') {
     return (

@@ -5,6 +5,7 @@ import { useConnectNavigation } from '../../hooks/useConnectNavigation';
 import { AppButton } from '../common/AppButton';
 import { Card } from '../common/Card';
 import { StateSummary } from '../common/EmptyState';
+import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 
 interface WifiChangeResultProps {
@@ -18,20 +19,22 @@ export function WifiChangeResult({ device, status }: WifiChangeResultProps) {
   const title = t(`wifi.${status}.title`);
   useAnnouncement(title);
   return (
-    <ScrollContent>
-      <Card>
-        <StateSummary
-          icon={status === 'sent' ? 'wifi-check' : 'wifi-alert'}
-          tone={status === 'sent' ? 'success' : 'warning'}
-          title={title}
-          message={t(`wifi.${status}.message`, { ssid: getExpectedSsid(device) })}
-        />
-        <AppButton
-          mode="contained"
-          label={t('workspace.reconnect')}
-          onPress={() => reconnectDevice(device)}
-        />
-      </Card>
-    </ScrollContent>
+    <Screen>
+      <ScrollContent>
+        <Card>
+          <StateSummary
+            icon={status === 'sent' ? 'wifi-check' : 'wifi-alert'}
+            tone={status === 'sent' ? 'success' : 'warning'}
+            title={title}
+            message={t(`wifi.${status}.message`, { ssid: getExpectedSsid(device) })}
+          />
+          <AppButton
+            mode="contained"
+            label={t('workspace.reconnect')}
+            onPress={() => reconnectDevice(device)}
+          />
+        </Card>
+      </ScrollContent>
+    </Screen>
   );
 }

@@ -1,60 +1,72 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Device, getExpectedSsid } from '../../domain/device';
 import { useDeviceClient } from '../../hooks/useConnection';
 import { useDeviceQuery } from '../../hooks/useDeviceQuery';
 import { readAccessPoint } from '../../services/device/commands/accessPoint';
+import { AppButton } from '../common/AppButton';
+import { BottomBar } from '../common/BottomBar';
 import { RowCard } from '../common/Card';
 import { IconBadge } from '../common/IconBadge';
 import { ListRow } from '../common/ListRow';
+import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
 import { StatusBadge } from '../common/StatusBadge';
 import { QueryFailureNotice } from '../workspace/QueryFailureNotice';
+import { useWifiChange } from './useWifiChange';
 import { WifiChangeForm } from './WifiChangeForm';
-import { WifiChangeResult } from './WifiChangeResult';
 
-export function WifiSetup({ device }: { device: Device }) {
+interface WifiSetupProps {
+  device: Device;
+  onSent: (status: 'sent' | 'unconfirmed') => void;
+}
+
+export function WifiSetup({ device, onSent }: WifiSetupProps) {
   const { t } = useTranslation();
   const client = useDeviceClient(device.id);
   const query = useDeviceQuery(client, readAccessPoint);
-  const [change, setChange] = useState<{ status: 'sent' | 'unconfirmed'; connectedAt: string }>();
+  const storedAccessPoint = { ssid: getExpectedSsid(device), isSecured: device.isSecured };
+  const accessPoint = query.data ?? storedAccessPoint;
+  const change = useWifiChange(device, accessPoint, onSent);
+  const canSend = client !== null && change.hasChanges;
+  const disabledReason = t(client ? 'wifi.noChanges' : 'workspace.connectToSend');
 
-  // The result stays on screen until the next connection.
-  if (change?.connectedAt === device.lastConnectedAt) {
-    return <WifiChangeResult device={device} status={change.status} />;
-  }
-
-  const { ssid, isSecured } = (query.status === 'loaded' && query.data) || {
-    ssid: getExpectedSsid(device),
-    isSecured: device.isSecured,
-  };
-  const securityBadge = isSecured ? (
+  const securityBadge = accessPoint.isSecured ? (
     <StatusBadge tone="success" icon="check" label={t('wifi.passwordSet')} />
   ) : (
     <StatusBadge tone="warning" icon="lock-open-variant" label={t('wifi.noPassword')} />
   );
 
   return (
-    <ScrollContent query={query}>
-      <QueryFailureNotice query={query} />
-      <Section icon="access-point" title={t('wifi.currentTitle')}>
-        <RowCard>
-          <ListRow
-            title={ssid}
-            description={device.host}
-            leading={<IconBadge icon={isSecured ? 'wifi-lock' : 'wifi'} size={48} />}
-            badge={(client !== null || device.pendingSsid === null) && securityBadge}
+    <Screen
+      footer={
+        <BottomBar hint={canSend ? null : disabledReason}>
+          <AppButton
+            mode="contained"
+            label={t('workspace.sendToDevice')}
+            isDisabled={!canSend}
+            isBusy={change.isSending}
+            onPress={change.submitForm}
           />
-        </RowCard>
-      </Section>
-      <Section icon="pencil-outline" title={t('wifi.changeTitle')}>
-        <WifiChangeForm
-          device={device}
-          accessPoint={{ ssid, isSecured }}
-          onSent={(status) => setChange({ status, connectedAt: device.lastConnectedAt })}
-        />
-      </Section>
-    </ScrollContent>
+        </BottomBar>
+      }
+    >
+      <ScrollContent query={query}>
+        <QueryFailureNotice query={query} />
+        <Section icon="access-point" title={t('wifi.currentTitle')}>
+          <RowCard>
+            <ListRow
+              title={accessPoint.ssid}
+              description={device.host}
+              leading={<IconBadge icon={accessPoint.isSecured ? 'wifi-lock' : 'wifi'} size={48} />}
+              badge={(client !== null || device.pendingSsid === null) && securityBadge}
+            />
+          </RowCard>
+        </Section>
+        <Section icon="pencil-outline" title={t('wifi.changeTitle')}>
+          <WifiChangeForm change={change} />
+        </Section>
+      </ScrollContent>
+    </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import type { Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { AppButton, type AppButtonProps } from '../common/AppButton';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
@@ -20,6 +21,8 @@ interface HeaderBannerProps {
 export function HeaderBanner({ tone, icon, message, action, onDismiss }: HeaderBannerProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { hasLargeText } = useWindowClass();
+  const button = <AppButton color={tone} {...action} />;
   return (
     <View style={{ backgroundColor: colors[`${tone}Container`] }}>
       <View style={[styles.row, onDismiss && styles.dismissibleRow]}>
@@ -27,7 +30,7 @@ export function HeaderBanner({ tone, icon, message, action, onDismiss }: HeaderB
         <AppText variant="bodySmall" style={styles.message}>
           {message}
         </AppText>
-        <AppButton color={tone} {...action} />
+        {!hasLargeText && button}
         {onDismiss && (
           <AppIconButton
             icon="close"
@@ -37,6 +40,7 @@ export function HeaderBanner({ tone, icon, message, action, onDismiss }: HeaderB
           />
         )}
       </View>
+      {hasLargeText && button}
     </View>
   );
 }

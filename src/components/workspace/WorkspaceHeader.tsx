@@ -7,9 +7,11 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useConnectionStatus } from '../../hooks/useConnection';
 import { useDeviceName } from '../../hooks/useDevice';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { RootNavigation } from '../../navigation/types';
 import { AppButton } from '../common/AppButton';
 import { AppIcon } from '../common/AppIcon';
+import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
 import { HeaderBar, HeaderTitle } from '../common/HeaderBar';
 import { FailedStopBanners } from '../remote/FailedStopBanners';
@@ -24,6 +26,10 @@ export function WorkspaceHeader({ device }: { device: Device }) {
   const status = useConnectionStatus(device.id);
   const statusText = t(`workspace.status.${status}`);
   useAnnouncement(statusText);
+  const { hasLargeText } = useWindowClass();
+  const exitLabel = t(
+    status === 'connected' || status === 'lost' ? 'workspace.disconnect' : 'common.close',
+  );
 
   return (
     <>
@@ -44,15 +50,22 @@ export function WorkspaceHeader({ device }: { device: Device }) {
             </AppText>
           </View>
         </View>
-        <AppButton
-          mode="outlined"
-          color="onHeader"
-          label={t(
-            status === 'connected' || status === 'lost' ? 'workspace.disconnect' : 'common.close',
-          )}
-          onPress={navigation.popToTop}
-          style={{ borderColor: colors.onHeaderVariant }}
-        />
+        {hasLargeText ? (
+          <AppIconButton
+            icon="logout"
+            color="onHeader"
+            accessibilityLabel={exitLabel}
+            onPress={navigation.popToTop}
+          />
+        ) : (
+          <AppButton
+            mode="outlined"
+            color="onHeader"
+            label={exitLabel}
+            onPress={navigation.popToTop}
+            style={{ borderColor: colors.onHeaderVariant }}
+          />
+        )}
         <WorkspaceMenu device={device} />
       </HeaderBar>
       <ConnectionBanner device={device} isShownWhenIdle />

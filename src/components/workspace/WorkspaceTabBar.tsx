@@ -9,6 +9,7 @@ import type { WorkspaceTab } from '../../domain/tabs';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { getPlatformRole } from '../common/platformRole';
 
 const TAB_ICONS: Record<WorkspaceTab, IconName> = {
   wifi: 'wifi-cog',
@@ -49,7 +50,7 @@ export function WorkspaceTabBar({ tabs, activeTab, onSelect }: WorkspaceTabBarPr
           return (
             <TouchableRipple
               key={tab}
-              role="tab"
+              role={getPlatformRole('tab')}
               aria-label={t(`workspace.tabs.${tab}`)}
               aria-selected={isActive}
               onPress={() => onSelect(tab)}

@@ -36,8 +36,8 @@ export const backups: PolishTranslation<typeof english> = {
     profiles: 'Profile',
     calendars: 'Kalendarze',
     timeZone: 'Strefa czasowa',
-    clock: 'Mechanizm i przesunięcie',
-    outputLabels: 'Nazwy wyjść',
+    clock: 'Mechanizm i korekta',
+    outputLabels: 'Opisy wyjść',
   },
   create: {
     title: 'Utwórz kopię',

@@ -17,7 +17,7 @@ export const workspace: PolishTranslation<typeof english> = {
     failed: 'Brak połączenia',
   },
   banner: {
-    idle: 'Zmiany czekają w telefonie na wysłanie.',
+    idle: 'Bez połączenia zmiany zostają w telefonie.',
     lost: 'Połączenie zerwane. Trwa próba…',
     failed: 'Urządzenie nie odpowiada. Zmiany są zachowane.',
   },
