@@ -12,7 +12,13 @@ interface CommandLogState {
   /** Newest first. A device is absent until its log has been loaded. */
   entriesByDeviceId: Record<string, CommandLogEntry[]>;
   loadLog: (deviceId: string) => Promise<void>;
-  appendEntry: (deviceId: string, command: string, result: CommandLogResult) => Promise<void>;
+  /** `isDeviceSaved` is called after every earlier write, one of which may delete the device. */
+  appendEntry: (
+    deviceId: string,
+    command: string,
+    result: CommandLogResult,
+    isDeviceSaved?: () => boolean,
+  ) => Promise<void>;
   deleteLog: (deviceId: string) => Promise<void>;
 }
 
@@ -37,8 +43,9 @@ export function createCommandLogStore(
       loadLog: (deviceId) =>
         storage.runExclusive(async () => setEntries(deviceId, await readEntries(deviceId))),
 
-      appendEntry: (deviceId, command, result) =>
+      appendEntry: (deviceId, command, result, isDeviceSaved = () => true) =>
         storage.runExclusive(async () => {
+          if (!isDeviceSaved()) return;
           const at = getCurrentTime().toISOString();
           const entry = { id: generateId(), deviceId, command, result, at };
           const entries = [entry, ...(await readEntries(deviceId))].slice(0, MAX_LOG_ENTRY_COUNT);

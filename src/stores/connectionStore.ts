@@ -42,8 +42,6 @@ interface ConnectionStoreState {
   client: DeviceClient | null;
   /** The password that the access point accepted from the app for this connection. */
   verifiedPassword: string | null;
-  /** Suppresses the automatic rejoin while a Wi-Fi change is in flight. */
-  isLinkDropExpected: boolean;
   /** Aborted when the connection or the attempt ends, which discards its late results. */
   abortController: AbortController | null;
   /** The password that last worked on a new device. Never stored. */
@@ -61,7 +59,6 @@ export function createConnectionStore() {
     deviceId: null,
     client: null,
     verifiedPassword: null,
-    isLinkDropExpected: false,
     abortController: null,
     factoryPassword: null,
     dispatchEvent: (event, changes) =>

@@ -3,15 +3,18 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '../domain/device';
 import type { AppStorage } from '../services/storage/appStorage';
 
+/** A function receives the record as every earlier write has left it. */
+type DeviceChanges = Partial<Device> | ((storedDevice: Device) => Partial<Device>);
+
 interface DeviceState {
   /** Most recently connected first. */
   devices: Device[];
   findDevice: (deviceId: string | null | undefined) => Device | undefined;
   loadDevices: () => Promise<void>;
-  /** Keeps `device` in memory even if the write fails, so full storage cannot block a connection. */
-  saveDevice: (device: Device) => Promise<void>;
+  /** Keeps the record in memory if the write fails, so full storage cannot block a connection. */
+  saveDevice: (deviceId: string, buildDevice: (storedDevice?: Device) => Device) => Promise<void>;
   /** Does nothing if the device has been deleted. */
-  updateDevice: (deviceId: string, changes: Partial<Device>) => Promise<void>;
+  updateDevice: (deviceId: string, changes: DeviceChanges) => Promise<void>;
   deleteDeviceRecord: (deviceId: string) => Promise<void>;
 }
 
@@ -29,17 +32,19 @@ export function createDeviceStore(storage: AppStorage) {
 
       loadDevices: async () => setDevices(await storage.devices.readAllRecords()),
 
-      saveDevice: (device) =>
+      saveDevice: (deviceId, buildDevice) =>
         storage.runExclusive(async () => {
-          setDevices([device, ...listOtherDevices(device.id)]);
-          await storage.devices.writeRecord(device.id, device);
+          const device = buildDevice(get().findDevice(deviceId));
+          setDevices([device, ...listOtherDevices(deviceId)]);
+          await storage.devices.writeRecord(deviceId, device);
         }),
 
       updateDevice: (deviceId, changes) =>
         storage.runExclusive(async () => {
           const storedDevice = get().findDevice(deviceId);
           if (!storedDevice) return;
-          const device = { ...storedDevice, ...changes };
+          const fields = typeof changes === 'function' ? changes(storedDevice) : changes;
+          const device = { ...storedDevice, ...fields };
           await storage.devices.writeRecord(deviceId, device);
           setDevices([device, ...listOtherDevices(deviceId)]);
         }),

@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 import type { EventFields } from '../domain/calendar/event';
 import type { DeviceClient } from '../services/device/DeviceClient';
@@ -13,10 +14,14 @@ interface SlotState {
   getSlots: (client: DeviceClient | null) => EventsBySlot;
   /** Null marks the content of `slot` as unknown. */
   setSlot: (client: DeviceClient, slot: number, events: EventFields[] | null) => void;
+  /** Runs one upload at a time, because a device has a single staging buffer. */
+  runUpload: <Result>(upload: () => Promise<Result>) => Promise<Result>;
 }
 
 /** Holds what the connected device's slots are known to contain. */
 export function createSlotStore() {
+  const uploadQueue = new PQueue({ concurrency: 1 });
+
   return createStore<SlotState>((set, get) => ({
     client: null,
     eventsBySlot: NO_SLOTS,
@@ -28,5 +33,6 @@ export function createSlotStore() {
       else eventsBySlot.delete(slot);
       set({ client, eventsBySlot });
     },
+    runUpload: (upload) => uploadQueue.add(upload),
   }));
 }

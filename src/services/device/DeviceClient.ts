@@ -1,6 +1,11 @@
 import PQueue from 'p-queue';
 import type { CommandLogResult } from '../../domain/commandLog';
-import { DeviceError, type DeviceErrorKind, requireDeviceError } from './DeviceError';
+import {
+  DeviceError,
+  type DeviceErrorKind,
+  isOutcomeUnknown,
+  requireDeviceError,
+} from './DeviceError';
 
 // A heartbeat precedes ordinary requests so that none of them is sent over a dead link.
 const HEARTBEAT_PRIORITY = 1;
@@ -23,6 +28,8 @@ export interface CommandOptions {
   isUrgent?: boolean;
   /** Cancels the command while it is queued. It has no effect once the request is in flight. */
   signal?: AbortSignal;
+  /** Closes the client, without `onLinkLost`, if the device may have executed the command. */
+  endsConnection?: boolean;
 }
 
 /** The request queue of one connection. A closed client fails every request as `notSent`. */
@@ -62,11 +69,11 @@ export class DeviceClient {
 
   /** Sends lines that change the device, in one request. They are never retried. */
   sendCommand(lines: string[], options: CommandOptions = {}): Promise<void> {
-    const { logText = lines.join(' '), isUrgent = false, signal } = options;
+    const { logText = lines.join(' '), isUrgent = false } = options;
     const priority = isUrgent ? URGENT_PRIORITY : 0;
     return this.logResult(
       logText,
-      this.queue.add(() => this.runCommand(lines, signal), { priority }),
+      this.queue.add(() => this.runCommand(lines, options), { priority }),
     );
   }
 
@@ -104,13 +111,18 @@ export class DeviceClient {
     }
   }
 
-  private async runCommand(lines: string[], signal: AbortSignal | undefined): Promise<void> {
+  private async runCommand(
+    lines: string[],
+    { signal, endsConnection }: CommandOptions,
+  ): Promise<void> {
     if (!(await this.callbacks.isOnDeviceNetwork())) this.reportLinkLost();
     if (signal?.aborted) throw new DeviceError('notSent', 'The command was cancelled');
     try {
       await this.transport(lines, this.closeSignal);
+      if (endsConnection) this.close();
     } catch (error) {
       const { kind } = requireDeviceError(error);
+      if (endsConnection && isOutcomeUnknown(kind)) this.close();
       if (kind === 'network' || kind === 'conflict') this.reportLinkLost();
       // The heartbeat's higher sequence number also makes the device refuse a late arrival.
       if (kind === 'timeout') void this.sendHeartbeat();

@@ -10,6 +10,8 @@ import type { AppServices } from '../types';
 import { createPasswordStorage } from './passwordStorage';
 import { createRecordStorage } from './recordStorage';
 
+const DEVICE_REPOSITORY_NAME = 'device';
+
 /** Defines every key that the app stores. */
 export function createAppStorage(
   { keyValueStorage, secureStorage }: AppServices,
@@ -19,10 +21,11 @@ export function createAppStorage(
     keyValueStorage,
     onUnreadableCountChange,
   );
-  const queue = new PQueue({ concurrency: 1 });
+  const recordQueue = new PQueue({ concurrency: 1 });
+  const credentialQueue = new PQueue({ concurrency: 1 });
 
   return {
-    devices: createRepository('device', deviceSchema),
+    devices: createRepository(DEVICE_REPOSITORY_NAME, deviceSchema),
     drafts: createRepository('draft', calendarDraftSchema),
     profiles: createRepository('profiles', v.array(profileSchema)),
     commandLogs: createRepository('log', v.array(commandLogEntrySchema)),
@@ -30,9 +33,16 @@ export function createAppStorage(
     settings: createRepository('settings', appSettingsSchema),
     passwords: createPasswordStorage(secureStorage),
     deleteUnreadableRecords,
-    deleteAllRecords,
+    /** Devices go last, so that an interruption leaves no record without its device. */
+    deleteAllRecords: () => deleteAllRecords(DEVICE_REPOSITORY_NAME),
     /** Serializes read-modify-write operations. Calls must not be nested. */
-    runExclusive: <Result>(operation: () => Promise<Result>) => queue.add(operation),
+    runExclusive: <Result>(operation: () => Promise<Result>) => recordQueue.add(operation),
+    /**
+     * Serializes operations that change both a device record and its passwords. They may call
+     * `runExclusive`. Calls must not be nested.
+     */
+    runCredentialOperation: <Result>(operation: () => Promise<Result>) =>
+      credentialQueue.add(operation),
   };
 }
 

@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit/array';
 import type { SecureStorage } from './types';
 
 // Some iOS releases refuse a value above 2 KB, which is about 55 UUIDs.
@@ -14,7 +13,8 @@ function getPageKey(pageIndex: number): string {
 export async function readIndex(storage: SecureStorage): Promise<string[]> {
   const deviceIds: string[] = [];
   for (let pageIndex = 0; ; pageIndex += 1) {
-    const page = await storage.getItem(getPageKey(pageIndex));
+    // Android throws for a page that it can no longer decrypt, until that page is replaced.
+    const page = await storage.getItem(getPageKey(pageIndex)).catch(() => null);
     if (page === null) return deviceIds;
     deviceIds.push(...page.split(','));
   }
@@ -29,7 +29,9 @@ export async function addToIndex(storage: SecureStorage, deviceId: string): Prom
 }
 
 export async function deleteIndex(storage: SecureStorage): Promise<void> {
-  const pageIndexes = [...chunk(await readIndex(storage), IDS_PER_PAGE).keys()];
+  const lastPageIndex = Math.floor((await readIndex(storage)).length / IDS_PER_PAGE);
   // Last page first: after an interruption, readIndex still reaches every remaining page.
-  for (const pageIndex of pageIndexes.reverse()) await storage.removeItem(getPageKey(pageIndex));
+  for (let pageIndex = lastPageIndex; pageIndex >= 0; pageIndex -= 1) {
+    await storage.removeItem(getPageKey(pageIndex));
+  }
 }

@@ -3,8 +3,15 @@ import { addToIndex, deleteIndex, readIndex } from './passwordIndex';
 import { StorageError } from './StorageError';
 import type { SecureStorage } from './types';
 
-/** `pending` belongs to a Wi-Fi change that no connection has confirmed yet. */
-export type PasswordKind = 'current' | 'pending';
+const PASSWORD_KINDS = [
+  /** The last one that a join verified. */
+  'current',
+  /** That of a Wi-Fi change that no connection has confirmed yet. */
+  'pending',
+  /** That of a change that was still pending when another was sent. The device may have it. */
+  'superseded',
+] as const;
+type PasswordKind = (typeof PASSWORD_KINDS)[number];
 
 export interface PasswordEntry {
   password: string;
@@ -14,7 +21,7 @@ export interface PasswordEntry {
 
 // expo-secure-store rejects a colon, so the key `ap:<deviceId>` is stored as `ap.<deviceId>`.
 function getKey(deviceId: string, kind: PasswordKind): string {
-  return kind === 'current' ? `ap.${deviceId}` : `ap-pending.${deviceId}`;
+  return kind === 'current' ? `ap.${deviceId}` : `ap-${kind}.${deviceId}`;
 }
 
 // The native error is dropped because its message may quote the value.
@@ -32,7 +39,7 @@ export function createPasswordStorage(storage: SecureStorage) {
   }
 
   async function deleteDevicePasswords(deviceId: string): Promise<void> {
-    await Promise.all([deletePassword(deviceId, 'current'), deletePassword(deviceId, 'pending')]);
+    await Promise.all(PASSWORD_KINDS.map((kind) => deletePassword(deviceId, kind)));
   }
 
   return {
@@ -68,14 +75,15 @@ export function createPasswordStorage(storage: SecureStorage) {
 
     /** Deletes the entries of every device outside `deviceIds`, such as an earlier install's. */
     async deleteOrphanedPasswords(deviceIds: string[]): Promise<void> {
-      const indexedIds = await readIndex(storage).catch(throwStorageError);
+      const indexedIds = await readIndex(storage);
+      if (indexedIds.length === 0) return;
       await Promise.all(difference(indexedIds, deviceIds).map(deleteDevicePasswords));
       if (deviceIds.length === 0) await deleteIndex(storage).catch(throwStorageError);
     },
 
     async deleteAllPasswords(deviceIds: string[]): Promise<void> {
       transientPasswords.clear();
-      const indexedIds = await readIndex(storage).catch(throwStorageError);
+      const indexedIds = await readIndex(storage);
       await Promise.all(union(indexedIds, deviceIds).map(deleteDevicePasswords));
       await deleteIndex(storage).catch(throwStorageError);
     },

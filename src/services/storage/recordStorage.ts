@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import * as v from 'valibot';
 import { StorageError } from './StorageError';
 import type { KeyValueStorage } from './types';
@@ -21,7 +22,7 @@ export interface RecordStorage {
     schema: v.GenericSchema<unknown, Data>,
   ) => Repository<Data>;
   deleteUnreadableRecords: () => Promise<void>;
-  deleteAllRecords: () => Promise<void>;
+  deleteAllRecords: (lastRepositoryName: string) => Promise<void>;
 }
 
 function throwUnavailable(error: unknown): never {
@@ -85,6 +86,10 @@ export function createRecordStorage(
       };
     },
     deleteUnreadableRecords: () => deleteKeys([...unreadableKeys]),
-    deleteAllRecords: async () => deleteKeys(await listKeys('')),
+    async deleteAllRecords(lastRepositoryName) {
+      const isLastKey = (key: string) => key.startsWith(`${lastRepositoryName}:`);
+      const [lastKeys, otherKeys] = partition(await listKeys(''), isLastKey);
+      await deleteKeys([...otherKeys, ...lastKeys]);
+    },
   };
 }

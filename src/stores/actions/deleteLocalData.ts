@@ -7,15 +7,17 @@ function resetStore(store: Pick<StoreApi<object>, 'setState' | 'getInitialState'
   store.setState(store.getInitialState());
 }
 
-export async function deleteLocalData(runtime: Runtime): Promise<void> {
+export function deleteLocalData(runtime: Runtime): Promise<void> {
   const { services, storage } = runtime;
   const { storageStatus, ...dataStores } = runtime.stores;
 
   closeConnection(runtime);
-  await deleteAllSecrets(runtime);
-  await services.fileService.deleteCachedFiles();
-  await storage.runExclusive(async () => {
-    await storage.deleteAllRecords();
-    Object.values(dataStores).forEach(resetStore);
+  return storage.runCredentialOperation(async () => {
+    await deleteAllSecrets(runtime);
+    await services.fileService.deleteCachedFiles();
+    await storage.runExclusive(async () => {
+      await storage.deleteAllRecords();
+      Object.values(dataStores).forEach(resetStore);
+    });
   });
 }

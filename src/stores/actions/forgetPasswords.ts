@@ -28,15 +28,34 @@ export async function deleteAllSecrets(runtime: Runtime): Promise<void> {
   await forgetSystemNetworks(runtime, devices);
 }
 
-export async function forgetPassword(runtime: Runtime, device: Device): Promise<void> {
-  await deleteDeviceSecrets(runtime, device);
-  await runtime.stores.devices.getState().updateDevice(device.id, { passwordSaved: false });
+/** Runs `deleteSecrets` and updates the records of `devices` to match. */
+function forgetDevicePasswords(
+  { storage, stores }: Runtime,
+  devices: Device[],
+  deleteSecrets: () => Promise<void>,
+) {
+  const { findDevice, updateDevice } = stores.devices.getState();
+  return storage.runCredentialOperation(async () => {
+    const entries = await Promise.all(
+      devices.map(async ({ id }) => ({
+        id,
+        pending: await storage.passwords.readPassword(id, 'pending'),
+      })),
+    );
+    await deleteSecrets();
+    for (const { id, pending } of entries) {
+      // An empty pending password is no secret: it marks a network that was made open.
+      if (pending?.password === '') await storage.passwords.writePassword(id, 'pending', pending);
+      if (findDevice(id)?.passwordSaved) await updateDevice(id, { passwordSaved: false });
+    }
+  });
 }
 
-export async function forgetAllPasswords(runtime: Runtime): Promise<void> {
-  await deleteAllSecrets(runtime);
-  const { devices, updateDevice } = runtime.stores.devices.getState();
-  for (const { id, passwordSaved } of devices) {
-    if (passwordSaved) await updateDevice(id, { passwordSaved: false });
-  }
+export function forgetPassword(runtime: Runtime, device: Device): Promise<void> {
+  return forgetDevicePasswords(runtime, [device], () => deleteDeviceSecrets(runtime, device));
+}
+
+export function forgetAllPasswords(runtime: Runtime): Promise<void> {
+  const { devices } = runtime.stores.devices.getState();
+  return forgetDevicePasswords(runtime, devices, () => deleteAllSecrets(runtime));
 }

@@ -23,5 +23,6 @@ export function writeAccessPoint(client: DeviceClient, credentials: Credentials)
   const { ssid, password } = credentials;
   return client.sendCommand([formatAtLine('AP', [ssid, password])], {
     logText: formatAtLine('AP', [ssid, PASSWORD_MASK]),
+    endsConnection: true,
   });
 }

@@ -47,9 +47,10 @@ export async function clearSlot(
   const draft = await keepSlotAsDraft(runtime, client, request);
   const result = await writeSlot(runtime, client, { device, slot, events: [] });
   if (isUploadSuccessful(result)) {
-    const otherSlots = device.clearedSlots.filter((entry) => entry.slot !== slot);
-    const clearedSlots = [...otherSlots, { slot, draftId: draft?.id ?? null }];
-    await runtime.stores.devices.getState().updateDevice(device.id, { clearedSlots });
+    const clearedSlot = { slot, draftId: draft?.id ?? null };
+    await runtime.stores.devices.getState().updateDevice(device.id, ({ clearedSlots }) => ({
+      clearedSlots: [...clearedSlots.filter((entry) => entry.slot !== slot), clearedSlot],
+    }));
   }
   return result;
 }

@@ -35,11 +35,21 @@ async function recordResult(
   const { findDevice, updateDevice } = stores.devices.getState();
   const device = findDevice(write.device.id);
   if (isUploadSuccessful(result) && events.length > 0 && device?.clearedSlots.length) {
-    const clearedSlots = device.clearedSlots.filter((entry) => entry.slot !== slot);
     // The upload succeeded, and a failed local write must not report it as failed.
-    await updateDevice(device.id, { clearedSlots }).catch(noop);
+    await updateDevice(device.id, ({ clearedSlots }) => ({
+      clearedSlots: clearedSlots.filter((entry) => entry.slot !== slot),
+    })).catch(noop);
   }
   return result;
+}
+
+async function uploadAndRecord(runtime: Runtime, client: DeviceClient, write: SlotWrite) {
+  const result = await uploadCalendar(client, write);
+  const canVerifyLater =
+    result.status === 'unconfirmed' && hasCapability(write.device, 'calendarRead');
+  const recoveredClient = canVerifyLater ? await waitForRecovery(runtime) : null;
+  if (!recoveredClient) return recordResult(runtime, client, write, result);
+  return recordResult(runtime, recoveredClient, write, await verifySlot(recoveredClient, write));
 }
 
 /** Replaces the events of a slot with the screen kept on, and records what the slot now holds. */
@@ -48,12 +58,9 @@ export function writeSlot(
   client: DeviceClient,
   write: SlotWrite,
 ): Promise<UploadResult> {
-  return runtime.services.keepAwakeService.runWithScreenOn(async () => {
-    const result = await uploadCalendar(client, write);
-    const canVerifyLater =
-      result.status === 'unconfirmed' && hasCapability(write.device, 'calendarRead');
-    const recoveredClient = canVerifyLater ? await waitForRecovery(runtime) : null;
-    if (!recoveredClient) return recordResult(runtime, client, write, result);
-    return recordResult(runtime, recoveredClient, write, await verifySlot(recoveredClient, write));
-  });
+  const { keepAwakeService } = runtime.services;
+  const { runUpload } = runtime.stores.slots.getState();
+  return runUpload(() =>
+    keepAwakeService.runWithScreenOn(() => uploadAndRecord(runtime, client, write)),
+  );
 }

@@ -17,7 +17,6 @@ export function closeConnection({ services, stores }: Runtime): void {
       deviceId: null,
       client: null,
       verifiedPassword: null,
-      isLinkDropExpected: false,
       abortController: null,
     },
   );

@@ -1,3 +1,4 @@
+import type { Device } from '../../../domain/device';
 import { hasCapability } from '../../../domain/firmware';
 import {
   type AccessPointSettings,
@@ -15,25 +16,36 @@ import { registerDevice } from './registerDevice';
 
 async function getAccessPoint(
   client: DeviceClient,
-  { candidate, identity }: ReachedDevice,
+  { candidate, identity, isPasswordVerified }: ReachedDevice,
+  storedDevice: Device | undefined,
 ): Promise<AccessPointSettings | null> {
-  if (candidate) return { ssid: candidate.ssid, isSecured: candidate.password !== '' };
-  return hasCapability(identity, 'wifi') ? readAccessPoint(client) : null;
+  if (!candidate) return hasCapability(identity, 'wifi') ? readAccessPoint(client) : null;
+  const { ssid, password } = candidate;
+  // An unverified join succeeds with any password, even an empty one.
+  if (storedDevice && !isPasswordVerified) return { ssid, isSecured: storedDevice.isSecured };
+  return { ssid, isSecured: password !== '' };
+}
+
+/** A password that Forget has deleted since the join must not be stored again. */
+function getRejoinCandidate({ candidate, isPasswordVerified }: ReachedDevice, device?: Device) {
+  const isForgotten = isPasswordVerified && !device?.passwordSaved;
+  return candidate && isForgotten ? { ...candidate, isRemembered: false } : candidate;
 }
 
 /** Rejoins and identifies once. A network that the user joined is only probed again. */
 function recoverConnection(runtime: Runtime, attempt: ConnectionAttempt, reached: ReachedDevice) {
-  const { state, deviceId, isLinkDropExpected, dispatchEvent } =
-    runtime.stores.connection.getState();
-  if (state.status !== 'connected' || isLinkDropExpected) return;
+  const { state, deviceId, dispatchEvent } = runtime.stores.connection.getState();
+  if (state.status !== 'connected') return;
   dispatchEvent({ type: 'linkLost' }, { client: null });
   const target = { ...attempt.target, deviceId, isReconnect: true };
-  void establishConnection(runtime, { ...attempt, target }, [reached.candidate]);
+  const device = runtime.stores.devices.getState().findDevice(deviceId);
+  void establishConnection(runtime, { ...attempt, target }, [getRejoinCandidate(reached, device)]);
 }
 
 async function openClient(runtime: Runtime, attempt: ConnectionAttempt, reached: ReachedDevice) {
   const { services, stores } = runtime;
-  const { signal, target } = attempt;
+  const { signal } = attempt;
+  const { host } = attempt.target;
   const { devices } = stores.devices.getState();
   const storedDevice = devices.find(
     ({ serialNumber }) => serialNumber === reached.identity.serialNumber,
@@ -41,7 +53,8 @@ async function openClient(runtime: Runtime, attempt: ConnectionAttempt, reached:
   const deviceId = storedDevice?.id ?? services.generateId();
   const logWriter = createLogWriter(runtime, deviceId);
 
-  const client: DeviceClient = reached.createClient({
+  let accessPoint: AccessPointSettings | null = null;
+  const client = reached.createClient({
     isOnDeviceNetwork: async () =>
       !accessPoint || services.wifiService.isOnNetwork(accessPoint.ssid),
     onLinkLost: () => recoverConnection(runtime, attempt, reached),
@@ -50,10 +63,14 @@ async function openClient(runtime: Runtime, attempt: ConnectionAttempt, reached:
   throwIfAborted(signal);
   signal.addEventListener('abort', () => client.close());
 
-  const options = await readOptions(client);
-  const accessPoint = await getAccessPoint(client, reached);
-  throwIfAborted(signal);
-  await registerDevice(runtime, { deviceId, host: target.host, reached, options, accessPoint });
+  try {
+    const options = await readOptions(client);
+    accessPoint = await getAccessPoint(client, reached, storedDevice);
+    await registerDevice(runtime, { deviceId, host, reached, options, accessPoint, signal });
+  } catch (error) {
+    client.close();
+    throw error;
+  }
   logWriter.flushEntries();
   throwIfAborted(signal);
 

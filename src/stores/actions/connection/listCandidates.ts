@@ -34,7 +34,8 @@ export async function listCandidates(
   const newPassword =
     enteredPassword ?? (await runtime.storage.passwords.readPassword(device.id, 'pending'));
   if (!newPassword) return [];
-  const oldCandidates = [enteredPassword, currentPassword].flatMap((entry) =>
+  const supersededPassword = await runtime.storage.passwords.readPassword(device.id, 'superseded');
+  const oldCandidates = [enteredPassword, supersededPassword, currentPassword].flatMap((entry) =>
     entry ? [{ ...entry, ssid: device.ssid }] : [],
   );
   return uniqWith(

@@ -5,12 +5,16 @@ import type { Runtime } from '../../runtime';
 /** Holds entries back while the device has no record, so that no log outlives its device. */
 export function createLogWriter({ stores }: Runtime, deviceId: string) {
   const pendingEntries: { command: string; result: CommandLogResult }[] = [];
+  const isDeviceSaved = () => stores.devices.getState().findDevice(deviceId) !== undefined;
 
   function flushEntries() {
-    if (!stores.devices.getState().findDevice(deviceId)) return;
+    if (!isDeviceSaved()) return;
     for (const { command, result } of pendingEntries.splice(0)) {
       // The log is diagnostic: a failed write must not fail the command that it describes.
-      stores.commandLog.getState().appendEntry(deviceId, command, result).catch(noop);
+      stores.commandLog
+        .getState()
+        .appendEntry(deviceId, command, result, isDeviceSaved)
+        .catch(noop);
     }
   }
 

@@ -3,6 +3,7 @@ import type { Device } from '../../../domain/device';
 import type { DeviceOptions } from '../../../domain/firmware';
 import type { AccessPointSettings } from '../../../services/device/commands/accessPoint';
 import type { Runtime } from '../../runtime';
+import { throwIfAborted } from './ConnectionFailure';
 import type { JoinCandidate } from './listCandidates';
 import type { ReachedDevice } from './reachDevice';
 
@@ -13,6 +14,7 @@ interface Registration {
   options: DeviceOptions;
   /** Null if neither the join nor the firmware supplied it. */
   accessPoint: AccessPointSettings | null;
+  signal: AbortSignal;
 }
 
 /** Stores a verified password, and returns the changes that this makes to the device record. */
@@ -33,10 +35,13 @@ async function savePassword(
   }
 }
 
-function buildDevice({ services, stores }: Runtime, registration: Registration): Device {
+function buildDevice(
+  { services }: Runtime,
+  registration: Registration,
+  storedDevice?: Device,
+): Device {
   const { deviceId, host, reached, options, accessPoint } = registration;
   const { defaultName, ...identity } = reached.identity;
-  const storedDevice = stores.devices.getState().findDevice(deviceId);
   const timestamp = services.getCurrentTime().toISOString();
   const hasPendingChange = storedDevice !== undefined && storedDevice.pendingSsid !== null;
   return {
@@ -59,25 +64,35 @@ function buildDevice({ services, stores }: Runtime, registration: Registration):
   };
 }
 
-/**
- * Saves an identified device. Only a join that verified the password stores that password and
- * settles a pending Wi-Fi change. A failed write is reported and does not fail the connection.
- */
-export async function registerDevice(runtime: Runtime, registration: Registration): Promise<void> {
+async function writeRegistration(runtime: Runtime, registration: Registration) {
   const { storage, stores } = runtime;
-  const { deviceId, reached } = registration;
+  const { findDevice, saveDevice } = stores.devices.getState();
+  const { deviceId, reached, signal } = registration;
   const { candidate, isPasswordVerified } = reached;
+  throwIfAborted(signal);
+
   const credentialChanges =
     candidate && isPasswordVerified ? await savePassword(runtime, deviceId, candidate) : {};
-  const device = { ...buildDevice(runtime, registration), ...credentialChanges };
-
   try {
-    await stores.devices.getState().saveDevice(device);
+    await saveDevice(deviceId, (storedDevice) => ({
+      ...buildDevice(runtime, registration, storedDevice),
+      ...credentialChanges,
+    }));
   } catch {
     stores.storageStatus.setState({ failedWrite: 'device' });
     return;
   }
-  if (device.pendingSsid === null) {
+  if (findDevice(deviceId)?.pendingSsid === null) {
     await storage.passwords.deletePassword(deviceId, 'pending').catch(noop);
+    await storage.passwords.deletePassword(deviceId, 'superseded').catch(noop);
   }
+}
+
+/**
+ * Saves an identified device. Only a join that verified the password stores that password and
+ * settles a pending Wi-Fi change. A failed write is reported and does not fail the connection.
+ * Rejects, with nothing written, if `signal` aborts before the first write.
+ */
+export function registerDevice(runtime: Runtime, registration: Registration): Promise<void> {
+  return runtime.storage.runCredentialOperation(() => writeRegistration(runtime, registration));
 }
