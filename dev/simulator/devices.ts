@@ -1,7 +1,8 @@
 import type { Field, SimulatedDevice } from './types';
 
-/** A valid password that no simulated device starts with. */
+// Valid passwords that no simulated device starts with.
 export const NEW_PASSWORD = 'changed-2027';
+export const SECOND_NEW_PASSWORD = 'changed-again-2027';
 
 const MS_PER_HOUR = 3_600_000;
 const FACTORY_PASSWORD = 'bells-2027';

@@ -50,3 +50,11 @@ export async function startConnectedRuntime(devices, platform) {
 export function waitForWrites({ storage }) {
   return storage.runExclusive(() => Promise.resolve());
 }
+
+/** Connects over a network that the user joined in the system settings, which verifies no password. */
+export async function connectThroughSettings({ runtime, services, simulator }) {
+  closeConnection(runtime);
+  services.wifiService.currentNetwork = simulator.network;
+  await connectDevice(runtime, createNetworkTarget(''), { kind: 'systemSettings' });
+  return getConnection(runtime);
+}
