@@ -108,3 +108,16 @@ it('still uses the saved password after an unverified join with an empty one', a
 
   await expectConnectionAfterRestart(context);
 });
+
+it('keeps the working SSID if a second change is made from a form that shows the pending one', async () => {
+  const context = await startConnectedRuntime();
+  await sendChangeWithOutcome(context, 'ignored', { ssid: 'CTRL-New' });
+  await connectThroughSettings(context);
+
+  await sendChangeWithOutcome(context, 'rejected', {
+    ssid: 'CTRL-Second',
+    currentSsid: 'CTRL-New',
+  });
+
+  await expectConnectionAfterRestart(context);
+});

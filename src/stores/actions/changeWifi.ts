@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit/function';
 import type { Device } from '../../domain/device';
-import { writeAccessPoint } from '../../services/device/commands/accessPoint';
+import { readAccessPoint, writeAccessPoint } from '../../services/device/commands/accessPoint';
 import type { DeviceClient } from '../../services/device/DeviceClient';
 import {
   type DeviceErrorKind,
@@ -13,6 +13,16 @@ import { discardPendingChange, storePendingChange, type WifiChange } from './pen
 
 export type WifiChangeResult =
   { status: 'sent' | 'unconfirmed' } | { status: 'failed'; errorKind: DeviceErrorKind };
+
+/** Resolves null if the read fails. */
+async function readSsid(client: DeviceClient): Promise<string | null> {
+  try {
+    return (await readAccessPoint(client)).ssid;
+  } catch (error) {
+    requireDeviceError(error);
+    return null;
+  }
+}
 
 async function sendChange(client: DeviceClient, change: WifiChange): Promise<WifiChangeResult> {
   try {
@@ -37,10 +47,17 @@ export async function changeWifi(
   change: WifiChange,
 ): Promise<WifiChangeResult> {
   const { storage, stores } = runtime;
+  const { findDevice } = stores.devices.getState();
+  // While an earlier change is pending, only the device knows which of the two SSIDs it has.
+  const currentSsid = findDevice(deviceId)?.pendingSsid
+    ? await readSsid(client)
+    : change.currentSsid;
+  if (currentSsid === null) return { status: 'failed', errorKind: 'notSent' };
+
   const previousDevice = await storage.runCredentialOperation(async () => {
-    const device = stores.devices.getState().findDevice(deviceId);
+    const device = findDevice(deviceId);
     if (!device || client.closeSignal.aborted) return null;
-    await storePendingChange(runtime, device, change);
+    await storePendingChange(runtime, device, { ...change, currentSsid });
     return device;
   });
   if (!previousDevice) return { status: 'failed', errorKind: 'notSent' };
