@@ -50,6 +50,7 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      curly: ['error', 'multi-line'],
       'no-nested-ternary': 'error',
     },
   },
@@ -69,10 +70,14 @@ module.exports = defineConfig([
       ],
       'no-restricted-imports': [
         'error',
-        ...['date-fns', 'date-fns/locale', 'es-toolkit', 'react-native-progress'].map((name) => ({
-          name,
-          message: 'Import a subpath: Metro bundles everything that an index exports.',
-        })),
+        {
+          patterns: [
+            {
+              regex: '^(date-fns(/locale)?|es-toolkit(/\\w+)?|react-native-progress)$',
+              message: 'Import the single module: Metro bundles everything that an index exports.',
+            },
+          ],
+        },
       ],
       'import/no-restricted-paths': [
         'error',

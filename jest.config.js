@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_ONLY_PACKAGES = 'p-queue|p-timeout|color';
+const ESM_ONLY_PACKAGES = 'p-queue|p-timeout|color|@iconify-icons';
 
 const sharedConfig = {
   // p-queue starts its next task in a microtask.

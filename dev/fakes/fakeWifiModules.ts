@@ -21,8 +21,9 @@ export function createFakeAndroidWifiModule(device: SimulatedDevice) {
     reScanAndLoadWifiList: async () => [entry],
     async connectToProtectedWifiSSID({ ssid, password }: Credentials) {
       // A wrong password and an absent network give the same code.
-      if (ssid !== device.ssid || password !== device.password)
+      if (ssid !== device.ssid || password !== device.password) {
         throw createNativeError('didNotFindNetwork');
+      }
       return 'connected';
     },
     forceWifiUsageWithOptions: async () => null,
@@ -40,8 +41,9 @@ export function createFakeIosWifiModule(device: SimulatedDevice) {
   return {
     async connectToProtectedWifiSSID({ ssid, password }: Credentials) {
       await new Promise((resolve) => setTimeout(resolve, IOS_ASSOCIATION_MS));
-      if (ssid !== device.ssid || password !== device.password)
+      if (ssid !== device.ssid || password !== device.password) {
         throw createNativeError('unableToConnect');
+      }
     },
     disconnectFromSSID: () => Promise.resolve(),
   };

@@ -34,8 +34,9 @@ export const test = baseTest.extend({
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error' && !message.text().startsWith(NETWORK_LOG_PREFIX))
+      if (message.type() === 'error' && !message.text().startsWith(NETWORK_LOG_PREFIX)) {
         errors.push(message.text());
+      }
     });
     await provide(new AppDriver(page, t, simulators, `screenshots/${testInfo.project.name}`));
     expect(errors, 'console errors').toEqual([]);

@@ -1,4 +1,5 @@
-import { orderBy, uniqBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 const STRONG_SIGNAL_DBM = -60;
 const FAIR_SIGNAL_DBM = -72;

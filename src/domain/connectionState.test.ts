@@ -38,8 +38,9 @@ it('makes only legal transitions for any sequence of events', () => {
     let state = { status: 'idle' };
     for (const event of events) {
       const nextState = getNextConnectionState(state, event);
-      if (nextState !== state)
+      if (nextState !== state) {
         expect(TRANSITIONS).toContainEqual([state.status, event.type, nextState.status]);
+      }
       state = nextState;
     }
   });

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 import { findNonAsciiCharacter } from './text';
 
 export const MAX_NAME_LENGTH = 16;

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 
 function normalizeText(text: string): string {
   return deburr(text).toLowerCase();

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { type Device, getOutputLabel } from '../domain/device';
 import { DEFAULT_OPTIONS } from '../domain/firmware';
 import { isInstantAction, type OutputAction } from '../domain/outputAction';

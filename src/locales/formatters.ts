@@ -5,7 +5,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { pl } from 'date-fns/locale/pl';
 import { parseISO } from 'date-fns/parseISO';
 import { setISODay } from 'date-fns/setISODay';
-import { upperFirst } from 'es-toolkit/string';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { TFunction } from 'i18next';
 import type { DateRule, EventFields } from '../domain/calendar/event';
 import { shortenTime, splitSeconds } from '../domain/time';
@@ -56,8 +56,9 @@ export function createFormatters(t: TFunction, language: string) {
       if (dayCount === 0) return t('formats.today');
       if (dayCount === -1) return t('formats.tomorrow');
       if (dayCount === 1) return t('formats.yesterday');
-      if (dayCount > 1 && dayCount < DAYS_PER_WEEK)
+      if (dayCount > 1 && dayCount < DAYS_PER_WEEK) {
         return t('formats.daysAgo', { count: dayCount });
+      }
       return formatDate(date, date.getFullYear() === now.getFullYear() ? 'd MMM' : 'd MMM yyyy');
     },
 

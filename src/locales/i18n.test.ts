@@ -1,4 +1,4 @@
-import { flattenObject } from 'es-toolkit/object';
+import { flattenObject } from 'es-toolkit/object/flattenObject';
 import { en } from './en';
 import { selectLanguage } from './i18n';
 import { pl } from './pl';

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { type ComponentType, useEffect } from 'react';
 import { NoTabsView } from '../components/workspace/NoTabsView';
 import { WorkspaceHeader } from '../components/workspace/WorkspaceHeader';

@@ -8,10 +8,11 @@ export function BackupsScreen({ navigation, route }: RootScreenProps<'Backups'>)
 
   function openRestore(backupId: string) {
     if (deviceId) navigation.navigate('Restore', { deviceId, backupId });
-    else
+    else {
       navigation.navigate('DevicePicker', {
         destination: { name: 'Restore', params: { backupId } },
       });
+    }
   }
 
   return (

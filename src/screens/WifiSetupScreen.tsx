@@ -8,7 +8,8 @@ export function WifiSetupScreen({ device }: { device: Device }) {
   const connectedAt = device.lastConnectedAt;
 
   // The result stays on screen until the next connection.
-  if (change?.connectedAt === connectedAt)
+  if (change?.connectedAt === connectedAt) {
     return <WifiChangeResult device={device} status={change.status} />;
+  }
   return <WifiSetup device={device} onSent={(status) => setChange({ status, connectedAt })} />;
 }

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '../domain/device';
 import type { AppStorage } from '../services/storage/appStorage';

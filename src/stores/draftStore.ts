@@ -6,6 +6,7 @@ import {
   MAX_DRAFT_EVENT_COUNT,
 } from '../domain/calendar/draft';
 import { type EventFields, sortEvents } from '../domain/calendar/event';
+import { createUniqueTitle } from '../domain/text';
 import type { AppStorage } from '../services/storage/appStorage';
 import type { AppServices } from '../services/types';
 
@@ -21,7 +22,7 @@ interface DraftState {
   findDraft: (draftId: string) => CalendarDraft | undefined;
   countDrafts: () => Promise<void>;
   loadDrafts: () => Promise<CalendarDraft[]>;
-  /** Every event receives a new id. */
+  /** Every event receives a new id, and a title that is taken receives a number. */
   createDraft: (
     fields: { title: string; events: EventFields[] } & Partial<DraftLink>,
   ) => Promise<CalendarDraft>;
@@ -88,9 +89,10 @@ export function createDraftStore(storage: AppStorage, { generateId, getCurrentTi
         storage.runExclusive(async () => {
           const id = generateId();
           const newEvents = events.map((event) => ({ ...event, id: generateId() }));
+          const takenTitles = (await readDrafts()).map((storedDraft) => storedDraft.title);
           const draft = {
             id,
-            title,
+            title: createUniqueTitle(title, takenTitles),
             deviceId,
             targetSlot,
             updatedAt: getTimestamp(),

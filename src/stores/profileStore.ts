@@ -1,7 +1,7 @@
-import { sortBy } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
-import { omit } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { noop } from 'es-toolkit/function/noop';
+import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 import { findProfile, type Profile } from '../domain/profiles/profile';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore } from 'zustand/vanilla';
 import { type CommandTap, hasSameTarget, type StopCommand } from '../domain/remote/command';
 import type { DeviceClient } from '../services/device/DeviceClient';

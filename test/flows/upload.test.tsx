@@ -132,6 +132,17 @@ it('marks an edited copy of a slot as different', async () => {
   expect(await screen.findByText('Differs')).toBeOnTheScreen();
 });
 
+it('reuses an unchanged copy of a slot', async () => {
+  const environment = await openWorkspace('Calendar');
+  await pressButton('Copy to a draft');
+  await pressButton('Back');
+
+  await pressButton('Copy to a draft');
+
+  await screen.findByText('Lesson 1');
+  expect(await readStoredDrafts(environment)).toHaveLength(1);
+});
+
 it('lists what an upload will change', async () => {
   await renameFirstEventOfSlot();
 

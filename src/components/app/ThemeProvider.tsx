@@ -3,6 +3,9 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DARK_THEME, LIGHT_THEME } from '../../constants/theme';
+import { renderSvgIcon } from '../common/AppIcon';
+
+const PAPER_SETTINGS = { icon: renderSvgIcon };
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const baseTheme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
@@ -12,5 +15,9 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     () => ({ ...baseTheme, animation: { scale: isMotionReduced ? 0 : 1 } }),
     [baseTheme, isMotionReduced],
   );
-  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+  return (
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      {children}
+    </PaperProvider>
+  );
 }

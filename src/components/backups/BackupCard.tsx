@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Backup } from '../../domain/backup/backup';

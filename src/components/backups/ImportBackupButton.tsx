@@ -21,9 +21,9 @@ export function ImportBackupButton() {
     const file = await runtime.services.fileService.pickFile();
     if (!file) return;
     const result = await importBackup(runtime, file);
-    if (result.kind === 'imported')
+    if (result.kind === 'imported') {
       showSuccess(t('backups.import.done', { name: result.backup.name }));
-    else setRefusal({ fileName: file.fileName, kind: result.kind });
+    } else setRefusal({ fileName: file.fileName, kind: result.kind });
   });
 
   return (

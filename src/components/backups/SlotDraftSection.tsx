@@ -1,6 +1,7 @@
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listLinkedDrafts } from '../../domain/calendar/draft';
 import type { Device } from '../../domain/device';
 import { listNumbers } from '../../domain/firmware';
 import { useDrafts } from '../../hooks/useDrafts';
@@ -20,9 +21,8 @@ export function useSlotDrafts(device: Device) {
 
   function findDraft(slot: number) {
     const chosenId = chosenIdsBySlot[slot];
-    return sortedDrafts?.find(({ id, deviceId, targetSlot }) =>
-      chosenId === undefined ? deviceId === device.id && targetSlot === slot : id === chosenId,
-    );
+    if (chosenId === undefined) return listLinkedDrafts(drafts ?? [], device.id, slot)[0];
+    return drafts?.find(({ id }) => id === chosenId);
   }
 
   return {

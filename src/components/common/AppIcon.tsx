@@ -1,11 +1,36 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
+import { StyleSheet } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { ICONS } from '../../constants/icons';
 import type { ColorName } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = keyof typeof ICONS;
+
+const ICONS_BY_NAME = new Map(Object.entries(ICONS));
+
+interface SvgIconProps {
+  name: string;
+  size: number;
+  color?: string;
+}
+
+/** Paper also draws its icons through this, and types their names as plain strings. */
+export function renderSvgIcon({ name, size, color }: SvgIconProps) {
+  const icon = ICONS_BY_NAME.get(name);
+  if (!icon) throw new RangeError(`ICONS has no entry for the name "${name}"`);
+  const xml = `<svg viewBox="0 0 24 24">${icon.body}</svg>`;
+  return (
+    <SvgXml
+      aria-hidden
+      pointerEvents="none"
+      xml={xml}
+      width={size}
+      height={size}
+      color={color}
+      style={styles.icon}
+    />
+  );
+}
 
 interface AppIconProps {
   name: IconName;
@@ -15,6 +40,7 @@ interface AppIconProps {
 
 /** Decorative: the text or the control beside it carries the meaning. */
 export function AppIcon({ name, size = 24, color = 'onSurfaceVariant' }: AppIconProps) {
-  const { colors } = useAppTheme();
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  return renderSvgIcon({ name, size, color: useAppTheme().colors[color] });
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -3,7 +3,8 @@ import WheelPicker, {
   type RenderItemContainerProps,
   withVirtualized,
 } from '@quidone/react-native-wheel-picker';
-import { clamp, range } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 import { useMemo, useState } from 'react';
 import { type AccessibilityActionEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Device } from '../../domain/device';

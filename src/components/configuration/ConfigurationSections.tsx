@@ -20,8 +20,9 @@ interface ConfigurationSectionsProps {
 
 function getSettingsTitleKey(device: Device) {
   const hasClock = hasCapability(device, 'clock');
-  if (hasCapability(device, 'timeZone'))
+  if (hasCapability(device, 'timeZone')) {
     return hasClock ? 'configuration.clockAndZone' : 'timeZone.title';
+  }
   return hasClock ? 'configuration.clock' : null;
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDevice } from '../../hooks/useDevice';

@@ -47,8 +47,9 @@ export function ManualConnectForm({ destination }: { destination?: ConnectDestin
   function submitWithPassword(password: string) {
     const isRemembered = form.getValues('isRemembered');
     void form.trigger(['ssid', 'host'], { shouldFocus: true }).then((isValid) => {
-      if (isValid)
+      if (isValid) {
         startConnection(createTarget(), { kind: 'enteredPassword', password, isRemembered });
+      }
     });
   }
 

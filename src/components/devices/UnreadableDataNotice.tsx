@@ -3,13 +3,14 @@ import { useStore } from 'zustand';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useRuntime } from '../../hooks/useRuntime';
+import { deleteUnreadableData } from '../../stores/actions/deleteUnreadableData';
 import { Notice } from '../common/Notice';
 
 export function UnreadableDataNotice() {
   const { t } = useTranslation();
-  const { stores, storage } = useRuntime();
+  const runtime = useRuntime();
   const requestConfirmation = useConfirmation();
-  const count = useStore(stores.storageStatus, (state) => state.unreadableCount);
+  const count = useStore(runtime.stores.storageStatus, (state) => state.unreadableCount);
 
   const [confirmDelete] = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -18,7 +19,7 @@ export function UnreadableDataNotice() {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await storage.deleteUnreadableRecords();
+    if (isConfirmed) await deleteUnreadableData(runtime);
   });
 
   if (count === 0) return null;

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDraft } from '../../domain/calendar/draft';

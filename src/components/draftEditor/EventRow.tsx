@@ -54,8 +54,9 @@ function EventBadge({
   const invalidField = findInvalidFields(event, device?.options ?? DEFAULT_OPTIONS).find(
     (field) => device !== undefined || field === 'name' || field === 'durationSec',
   );
-  if (invalidField)
+  if (invalidField) {
     return <StatusBadge tone="error" icon="alert-circle" label={t(`fields.fix.${invalidField}`)} />;
+  }
   return (
     warning && <StatusBadge tone="warning" icon="alert" label={t(`events.warnings.${warning}`)} />
   );

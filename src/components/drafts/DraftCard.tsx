@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDraft } from '../../domain/calendar/draft';
 import { areEventListsEqual, type EventFields } from '../../domain/calendar/event';
@@ -43,8 +43,9 @@ export function DraftCard({ draft, slotEvents, onEdit, onUpload }: DraftCardProp
   const actions: AppButtonProps[] = [
     { label: t('common.edit'), icon: 'pencil-outline', onPress: onEdit },
   ];
-  if (events.length > 0)
+  if (events.length > 0) {
     actions.push({ label: t('upload.action'), icon: 'upload', onPress: onUpload });
+  }
 
   return (
     <ActionCard

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDraft } from '../../domain/calendar/draft';

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { createDatedRule, createWeeklyRule, type EventFields } from '../../domain/calendar/event';
 import { formatIsoDate, MONDAY_TO_FRIDAY } from '../../domain/date';
 import type { DeviceOptions } from '../../domain/firmware';

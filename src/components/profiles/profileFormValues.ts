@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import type { Device } from '../../domain/device';
 import { createDefaultOutputAction, type OutputAction } from '../../domain/outputAction';
 import { isSupportedInput, type ProfileFields } from '../../domain/profiles/profile';

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, Platform, StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Device } from '../../domain/device';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useTranslation } from 'react-i18next';
 import type { RestoreBlocker } from '../../domain/backup/restoreBlocker';
 import type { RestoreChange } from '../../domain/backup/restoreChange';

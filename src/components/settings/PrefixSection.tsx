@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit/array';
+import { without } from 'es-toolkit/array/without';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';

@@ -21,8 +21,9 @@ export function SlotPanel(props: SlotFieldProps) {
 
   function getSummary() {
     if (isClearing) return t('slots.clearing');
-    if (eventCount !== undefined)
+    if (eventCount !== undefined) {
       return t('slots.usage', { eventCount, limit: device.limits.maxEventCount });
+    }
     if (!hasCapability(device, 'calendarRead')) return t('slots.unreadable');
     if (isOffline) return t('slots.offline');
     return t(slots.query.status === 'loading' ? 'slots.reading' : 'slots.unknown');

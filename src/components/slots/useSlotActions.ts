@@ -9,9 +9,8 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import type { RootNavigation } from '../../navigation/types';
 import { clearSlot } from '../../stores/actions/calendar/clearSlot';
-import { readSlot } from '../../stores/actions/calendar/readSlots';
+import { copySlotToDraft } from '../../stores/actions/calendar/copySlotToDraft';
 import { isUploadSuccessful } from '../../stores/actions/calendar/writeSlot';
-import { useCreateDraft } from '../drafts/useCreateDraft';
 
 export function useSlotActions(device: Device, slot: number) {
   const { t } = useTranslation();
@@ -20,12 +19,12 @@ export function useSlotActions(device: Device, slot: number) {
   const client = useDeviceClient(device.id);
   const requestConfirmation = useConfirmation();
   const { showSuccess, showError } = useSnackbar();
-  const createDraft = useCreateDraft({ deviceId: device.id, slot });
   const title = t('common.slotName', { slot });
 
   const [copySlot, isCopying] = useAsyncAction(async () => {
     if (!client) return;
-    navigation.navigate('Draft', await createDraft(title, await readSlot(runtime, client, slot)));
+    const draft = await copySlotToDraft(runtime, client, { device, slot, title });
+    if (draft) navigation.navigate('Draft', { deviceId: device.id, slot, draftId: draft.id });
   });
 
   const [runClear, isClearing] = useAsyncAction(async () => {

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { Device } from '../../domain/device';

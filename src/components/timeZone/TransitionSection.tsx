@@ -1,6 +1,6 @@
 import { monthsInYear } from 'date-fns/constants';
-import { range } from 'es-toolkit/math';
-import { upperFirst } from 'es-toolkit/string';
+import { range } from 'es-toolkit/math/range';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ALL_WEEKDAYS } from '../../domain/date';

@@ -1,4 +1,5 @@
-import { compact, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useCalendars } from 'expo-localization';
 import { useMemo } from 'react';
 import { findTimeZone, matchesTimeZone, TIME_ZONES } from '../../domain/timeZone/zones';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import type { EventChange, EventDiff } from '../../domain/calendar/diffEvents';
 import type { EventFields } from '../../domain/calendar/event';

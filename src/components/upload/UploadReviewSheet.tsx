@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { diffEvents } from '../../domain/calendar/diffEvents';
 import type { CalendarDraft } from '../../domain/calendar/draft';

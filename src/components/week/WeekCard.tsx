@@ -1,7 +1,7 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import * as v from 'valibot';
 import { type EventFields, eventFieldsSchema } from '../calendar/event';
 import { clockSettingsSchema, timeZoneSettingsSchema } from '../configuration/settings';

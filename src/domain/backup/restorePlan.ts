@@ -17,15 +17,17 @@ export interface RestorePart {
 function listWrites(backup: BackupContent, device: Device, snapshot: DeviceSnapshot) {
   const changes = new Map<string, RestoreChange>();
   // The time zone and the time come first, so that no restored event fires at a wrong hour.
-  if (backup.timeZone)
+  if (backup.timeZone) {
     changes.set('timeZone', {
       kind: 'timeZone',
       settings: backup.timeZone,
       current: snapshot.timeZone,
     });
+  }
   if (hasCapability(device, 'timeSet')) changes.set('time', { kind: 'time' });
-  if (backup.clock)
+  if (backup.clock) {
     changes.set('clock', { kind: 'clock', settings: backup.clock, current: snapshot.clock });
+  }
 
   for (const profile of backup.profiles) {
     const current = findProfile(snapshot.profiles, profile.index);
@@ -33,8 +35,9 @@ function listWrites(backup: BackupContent, device: Device, snapshot: DeviceSnaps
   }
   for (const { slot, events } of backup.calendars) {
     const current = snapshot.eventsBySlot.get(slot) ?? null;
-    if (events.length > 0)
+    if (events.length > 0) {
       changes.set(`calendar:${slot}`, { kind: 'calendar', slot, events, current });
+    }
   }
   for (const { output, label } of backup.outputLabels) {
     const current = device.outputLabels.find((entry) => entry.output === output)?.label ?? null;
@@ -53,8 +56,9 @@ function listRemovals(device: Device, snapshot: DeviceSnapshot) {
     ? listNumbers(device.limits.slotCount)
     : []) {
     const current = snapshot.eventsBySlot.get(slot) ?? null;
-    if (current?.length !== 0)
+    if (current?.length !== 0) {
       changes.set(`calendar:${slot}`, { kind: 'calendarRemoval', slot, current });
+    }
   }
   return changes;
 }

@@ -1,3 +1,4 @@
+import { orderBy } from 'es-toolkit/array/orderBy';
 import * as v from 'valibot';
 import { integerSchema, positiveIntegerSchema, timestampSchema } from '../schemas';
 import { createEventSchema } from './event';
@@ -26,4 +27,16 @@ export class DraftLimitError extends RangeError {
     super(`eventCount must be at most ${MAX_DRAFT_EVENT_COUNT}, received ${eventCount}`);
     this.name = 'DraftLimitError';
   }
+}
+
+/** Lists the drafts that are linked to one slot, most recently edited first. */
+export function listLinkedDrafts(
+  drafts: CalendarDraft[],
+  deviceId: string,
+  slot: number,
+): CalendarDraft[] {
+  const linkedDrafts = drafts.filter(
+    (draft) => draft.deviceId === deviceId && draft.targetSlot === slot,
+  );
+  return orderBy(linkedDrafts, ['updatedAt'], ['desc']);
 }

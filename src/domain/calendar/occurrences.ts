@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
-import { sortBy } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { range } from 'es-toolkit/math/range';
 import { formatIsoDate } from '../date';
 import type { DeviceOptions } from '../firmware';
 import { isInstantAction } from '../outputAction';

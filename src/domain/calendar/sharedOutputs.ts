@@ -1,4 +1,5 @@
-import { intersection, uniq } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array/intersection';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { EventFields } from './event';
 
 function listOutputs(events: EventFields[]): string[] {

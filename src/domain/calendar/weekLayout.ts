@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { uniq } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { range } from 'es-toolkit/math/range';
 import type { DeviceOptions } from '../firmware';
 import { parseTime, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../time';
 import type { EventFields } from './event';
@@ -70,8 +71,10 @@ export function buildWeekLayout(
   date: Date,
 ): WeekLayout {
   const monday = startOfISOWeek(date);
+  // Sorted once, so that the sort of each day finds its events already in order.
+  const sortedEvents = sortBy(events, ['startTime']);
   const listSpans = (dayIndex: number): Span[] =>
-    listEventsOnDate(events, addDays(monday, dayIndex)).map((event) => {
+    listEventsOnDate(sortedEvents, addDays(monday, dayIndex)).map((event) => {
       const startSec = parseTime(event.startTime);
       return {
         output: event.output,

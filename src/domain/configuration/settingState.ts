@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 export interface SettingState<Value> {
   /** What the device last reported. Null until the first read. */

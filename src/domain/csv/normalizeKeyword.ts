@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 
 /** Removes letter case, diacritics and word separators: "Dni_Tygodnia " gives "dnitygodnia". */
 export function normalizeKeyword(text: string): string {

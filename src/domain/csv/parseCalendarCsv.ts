@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { type EventFields, getEventKey } from '../calendar/event';
 import { MONDAY_TO_FRIDAY } from '../date';
 import { DEFAULT_OPTIONS } from '../firmware';

@@ -20,8 +20,9 @@ function listCandidates(text: string, header: string): number[] {
   if (/^\d{1,2}:[0-5]\d:[0-5]\d(?:\.0+)?$/.test(text)) return [parseTime(text)];
   if (/^\d{1,2}:[0-5]\d$/.test(text)) return [parseTime(`0:${text}`), parseTime(`${text}:00`)];
   // With no exponent, three decimal digits could be a thousands group, and are refused.
-  if (/^\d+(?:[.,]\d{1,2}|(?:[.,]\d+)?E\+\d+)?$/i.test(text))
+  if (/^\d+(?:[.,]\d{1,2}|(?:[.,]\d+)?E\+\d+)?$/i.test(text)) {
     return [Number(text.replace(',', '.')) * getUnitSec(header)];
+  }
   const [match, hours = 0, minutes = 0, seconds = 0] = UNITS_PATTERN.exec(text) ?? [];
   if (!match) return [];
   return [

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 import { ALL_WEEKDAYS, MONDAY_TO_FRIDAY } from '../date';
 import { normalizeKeyword } from './normalizeKeyword';
 

@@ -1,5 +1,6 @@
-import { maxBy, partition } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { partition } from 'es-toolkit/array/partition';
+import { range } from 'es-toolkit/math/range';
 import Papa from 'papaparse';
 import { MAX_DRAFT_EVENT_COUNT } from '../calendar/draft';
 import { matchHeaders } from './detectMapping';

@@ -1,5 +1,5 @@
-import { union } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { union } from 'es-toolkit/array/union';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { getProfileFields, type Profile, type ProfileFields } from './profile';
 import { createSyncedProfile, hasUnsentEdit, markUnsent, type ProfileMetadata } from './syncState';
 
@@ -8,10 +8,12 @@ function mergeProfile(
   actual: ProfileFields | null,
   updatedAt: string,
 ): Profile | null {
-  if (actual && isEqual(getProfileFields(stored), actual))
+  if (actual && isEqual(getProfileFields(stored), actual)) {
     return createSyncedProfile(actual, stored);
-  if (!hasUnsentEdit(stored))
+  }
+  if (!hasUnsentEdit(stored)) {
     return actual && createSyncedProfile(actual, { ...stored, updatedAt });
+  }
 
   const wasCommandExecuted = isEqual(stored.pendingCommand?.expected, actual);
   if (wasCommandExecuted && actual === null) return null;

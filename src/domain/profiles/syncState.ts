@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { getProfileFields, type Profile, type ProfileFields } from './profile';
 
 /** The values for a record that is written now. An existing record keeps its `id`. */

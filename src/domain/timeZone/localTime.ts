@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 import type { DstTransition, TimeZoneSettings } from '../configuration/settings';
 
 // A `localMs` value is a local date and time encoded as if it were UTC, so that arithmetic on it

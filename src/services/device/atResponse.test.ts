@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import fc from 'fast-check';
 import { parseResponse } from './atResponse';
 import { parseIdentification } from './commands/identification';

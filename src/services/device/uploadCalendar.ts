@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { areEventListsEqual, type EventFields, sortEvents } from '../../domain/calendar/event';
 import type { Device } from '../../domain/device';
 import { hasCapability } from '../../domain/firmware';

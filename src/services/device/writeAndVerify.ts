@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { type DeviceErrorKind, requireDeviceError } from './DeviceError';
 
 export type WriteResult<Value> =

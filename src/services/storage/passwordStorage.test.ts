@@ -5,8 +5,9 @@ import { createPasswordStorage } from './passwordStorage';
 async function storePasswords(deviceIds, isRemembered = true) {
   const secureStorage = createFakeSecureStorage(createFakeKeyValueStorage());
   const passwords = createPasswordStorage(secureStorage);
-  for (const deviceId of deviceIds)
+  for (const deviceId of deviceIds) {
     await passwords.writePassword(deviceId, 'current', { password: NEW_PASSWORD, isRemembered });
+  }
   return { passwords, values: secureStorage.values };
 }
 

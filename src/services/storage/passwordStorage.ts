@@ -1,4 +1,5 @@
-import { difference, union } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 import { addToIndex, deleteIndex, readIndex } from './passwordIndex';
 import { StorageError } from './StorageError';
 import type { SecureStorage } from './types';

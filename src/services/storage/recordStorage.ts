@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import * as v from 'valibot';
 import { StorageError } from './StorageError';
 import type { KeyValueStorage } from './types';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { HapticsService } from './types';
 

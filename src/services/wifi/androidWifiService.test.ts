@@ -1,6 +1,6 @@
-import { noop } from 'es-toolkit/function';
-import { mapValues } from 'es-toolkit/object';
-import { delay } from 'es-toolkit/promise';
+import { noop } from 'es-toolkit/function/noop';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { delay } from 'es-toolkit/promise/delay';
 import { createFakeAndroidWifiModule, createNativeError } from '../../../dev/fakes/fakeWifiModules';
 import { createSchoolBells } from '../../../dev/simulator/devices';
 import { createAndroidWifiService } from './androidWifiService';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import PQueue from 'p-queue';
 import type WifiManager from 'react-native-wifi-reborn';
 import type { Credentials } from '../../domain/credentials';

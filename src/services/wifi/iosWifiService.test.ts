@@ -1,5 +1,5 @@
-import { noop } from 'es-toolkit/function';
-import { mapValues } from 'es-toolkit/object';
+import { noop } from 'es-toolkit/function/noop';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { createFakeIosWifiModule, createNativeError } from '../../../dev/fakes/fakeWifiModules';
 import { createSchoolBells } from '../../../dev/simulator/devices';
 import { createIosWifiService } from './iosWifiService';

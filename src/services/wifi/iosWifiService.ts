@@ -1,5 +1,5 @@
-import { noop } from 'es-toolkit/function';
-import { isEqual } from 'es-toolkit/predicate';
+import { noop } from 'es-toolkit/function/noop';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import PQueue from 'p-queue';
 import type WifiManager from 'react-native-wifi-reborn';
 import type { Credentials } from '../../domain/credentials';

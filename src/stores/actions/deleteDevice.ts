@@ -10,8 +10,9 @@ export async function deleteDependentData({ stores }: Runtime, deviceId: string)
 
   const { loadDrafts, linkDraft } = stores.drafts.getState();
   for (const draft of await loadDrafts()) {
-    if (draft.deviceId === deviceId)
+    if (draft.deviceId === deviceId) {
       await linkDraft(draft.id, { deviceId: null, targetSlot: null });
+    }
   }
 }
 

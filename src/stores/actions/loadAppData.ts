@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import type { Runtime } from '../runtime';
 
 /** Loads what the device list shows. Every other record loads when it is opened. */

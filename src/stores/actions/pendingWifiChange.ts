@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import type { Credentials } from '../../domain/credentials';
 import type { Device } from '../../domain/device';
 import type { Runtime } from '../runtime';

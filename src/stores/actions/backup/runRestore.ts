@@ -41,8 +41,9 @@ async function runStep(
   try {
     const result = await applyRestoreChange(runtime, client, run, change);
     if (result.status === 'verified' || result.status === 'sent') return result;
-    if (result.status === 'failed' || result.status === 'incomplete')
+    if (result.status === 'failed' || result.status === 'incomplete') {
       return { status: 'failed', cause: result.errorKind };
+    }
     return { status: 'failed', cause: result.status };
   } catch (error) {
     if (error instanceof StorageError) return { status: 'failed', cause: 'storage' };

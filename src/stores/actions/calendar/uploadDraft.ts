@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import type { CalendarDraft } from '../../../domain/calendar/draft';
 import type { DeviceClient } from '../../../services/device/DeviceClient';
 import type { UploadResult } from '../../../services/device/uploadCalendar';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import type { Device } from '../../../domain/device';
 import { hasCapability } from '../../../domain/firmware';
 import type { DeviceClient } from '../../../services/device/DeviceClient';

@@ -1,4 +1,4 @@
-import { uniqWith } from 'es-toolkit/array';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
 import type { Device } from '../../../domain/device';
 import type { PasswordEntry } from '../../../services/storage/passwordStorage';
 import type { ConnectionTarget } from '../../connectionStore';

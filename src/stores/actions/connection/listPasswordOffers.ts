@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { Device } from '../../../domain/device';
 import type { Runtime } from '../../runtime';
 

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import { requireDeviceError } from '../../../services/device/DeviceError';
 import type { IdentifiedDevice } from '../../../services/device/deviceProbe';
 import type { Runtime } from '../../runtime';

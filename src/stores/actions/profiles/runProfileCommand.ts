@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { findProfile, type ProfileFields } from '../../../domain/profiles/profile';
 import { markPending } from '../../../domain/profiles/syncState';
 import { clearProfile, writeProfile } from '../../../services/device/commands/profiles';

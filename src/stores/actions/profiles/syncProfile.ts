@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Device } from '../../../domain/device';
 import {
   findInvalidProfileFields,
@@ -60,8 +60,9 @@ export async function sendProfile(
   );
   return runAfterRead(runtime, client, deviceId, async () => {
     const profile = await runtime.stores.profiles.getState().readProfile(deviceId, index);
-    if (!profile || findInvalidProfileFields(profile, device).length > 0)
+    if (!profile || findInvalidProfileFields(profile, device).length > 0) {
       return { status: 'invalid' };
+    }
     if (profile.syncState === 'synced') return { status: 'verified' };
     if (profile.conflict && !isEqual(profile.conflict, acceptedConflict)) {
       return { status: 'conflict', actual: profile.conflict };

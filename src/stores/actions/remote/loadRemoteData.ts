@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Device } from '../../../domain/device';
 import { hasCapability } from '../../../domain/firmware';
 import { readVolume } from '../../../services/device/commands/audio';

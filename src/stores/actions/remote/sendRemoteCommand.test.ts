@@ -102,7 +102,8 @@ it.each([
 it('keeps a failed Off when other commands succeed', async () => {
   const { sendCommand, listFailedStops, simulator } = await startRemote();
   simulator.setFault({ kind: 'error', linePrefix: OFF_LINE });
-  for (const command of [OFF, ON, OFF, STOP, { kind: 'off', output: 'OUT2' }])
+  for (const command of [OFF, ON, OFF, STOP, { kind: 'off', output: 'OUT2' }]) {
     await sendCommand(command);
+  }
   expect(listFailedStops()).toEqual([OFF]);
 });
