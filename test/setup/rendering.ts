@@ -29,3 +29,6 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// React captures a stack for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
