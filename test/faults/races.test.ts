@@ -128,6 +128,19 @@ it('does not store a forgotten password again on an automatic reconnect', async 
   expect([...services.secureStorage.values.values()]).not.toContain(simulator.device.password);
 });
 
+it('does not store a forgotten password again if only the automatic reconnect verifies it', async () => {
+  const { runtime, services, simulator, device } = await startConnectedRuntime();
+  jest.spyOn(services.wifiService, 'joinNetwork').mockImplementationOnce(async () => {
+    services.wifiService.currentNetwork = simulator.network;
+    return { status: 'joined', isPasswordVerified: false };
+  });
+  await connectToSavedDevice(runtime);
+  await forgetPassword(runtime, device);
+
+  expect(await dropLink(runtime, simulator)).not.toBeNull();
+  expect([...services.secureStorage.values.values()]).not.toContain(simulator.device.password);
+});
+
 describe('a Wi-Fi change whose connection ends before it is sent', () => {
   it('leaves the automatic reconnect of the next device working', async () => {
     const context = await startConnectedRuntime([createSchoolBells(), createTowerClock()]);

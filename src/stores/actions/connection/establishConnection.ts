@@ -27,9 +27,8 @@ async function getAccessPoint(
 }
 
 /** A password that Forget has deleted since the join must not be stored again. */
-function getRejoinCandidate({ candidate, isPasswordVerified }: ReachedDevice, device?: Device) {
-  const isForgotten = isPasswordVerified && !device?.passwordSaved;
-  return candidate && isForgotten ? { ...candidate, isRemembered: false } : candidate;
+function getRejoinCandidate({ candidate }: ReachedDevice, device?: Device) {
+  return candidate && !device?.passwordSaved ? { ...candidate, isRemembered: false } : candidate;
 }
 
 /** Rejoins and identifies once. A network that the user joined is only probed again. */
