@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit/object';
 import { StorageError } from '../../src/services/storage/StorageError';
 import { clearSlot } from '../../src/stores/actions/calendar/clearSlot';
+import { copySlotToDraft } from '../../src/stores/actions/calendar/copySlotToDraft';
 import { deleteDevice } from '../../src/stores/actions/deleteDevice';
 import { deleteLocalData } from '../../src/stores/actions/deleteLocalData';
 import { deleteUnreadableData } from '../../src/stores/actions/deleteUnreadableData';
@@ -64,6 +65,15 @@ describe('full storage', () => {
       StorageError,
     );
     expect(simulator.device.slots.get(1)).toHaveLength(16);
+  });
+
+  it('does not report a slot that was cleared as a failure', async () => {
+    const { runtime, services, client, device } = await startConnectedRuntime();
+    const slotCopy = { device, slot: 1, title: 'Term' };
+    await copySlotToDraft(runtime, client, slotCopy);
+    fillStorage(services);
+
+    expect(await clearSlot(runtime, client, slotCopy)).toEqual({ status: 'verified' });
   });
 });
 

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function/noop';
 import { listLinkedDrafts } from '../../../domain/calendar/draft';
 import { hasCapability } from '../../../domain/firmware';
 import type { DeviceClient } from '../../../services/device/DeviceClient';
@@ -19,9 +20,13 @@ export async function clearSlot(
   const result = await writeSlot(runtime, client, { device, slot, events: [] });
   if (isUploadSuccessful(result)) {
     const clearedSlot = { slot, draftId: draft?.id ?? null };
-    await runtime.stores.devices.getState().updateDevice(device.id, ({ clearedSlots }) => ({
-      clearedSlots: [...clearedSlots.filter((entry) => entry.slot !== slot), clearedSlot],
-    }));
+    // The slot is already empty, and a failed local write must not report the opposite.
+    await runtime.stores.devices
+      .getState()
+      .updateDevice(device.id, ({ clearedSlots }) => ({
+        clearedSlots: [...clearedSlots.filter((entry) => entry.slot !== slot), clearedSlot],
+      }))
+      .catch(noop);
   }
   return result;
 }
