@@ -19,9 +19,18 @@ it.each([
   ['Duration (min)', '2', 120],
   ['DurationMinutes', '2', 120],
   ['Czas [godz.]', '2', 7200],
+  ['Duration (hrs)', '2', 7200],
+  ['duration_hours', '2', 7200],
   ['Duration (ms)', '9000', 9],
+  ['Duration (milliseconds)', '9000', 9],
+  ['durationMs', '9000', 9],
+  ['Ring timing', '2', 2],
 ])('takes the unit from the header %s', (header, text, expectedSec) => {
   expect(parseDurationCell(text, header)).toEqual([expectedSec]);
+});
+
+it('converts a fraction whose floating-point product is not an integer', () => {
+  expect(parseDurationCell('1.1', 'Duration (h)')).toEqual([3960]);
 });
 
 it.each(['', '-5', '1.5', '3,000', '86400', '24:00:00', 'about 5'])('rejects %j', (text) => {
