@@ -48,6 +48,19 @@ it('drops fields that are not part of the format', () => {
   expect(parseBackupFile(formatWithChanges({ ssid: 'CTRL-4F21' })).content).toEqual(backup);
 });
 
+it('converts createdAt to UTC, so that backups sort by it', () => {
+  const text = formatWithChanges({ createdAt: '2027-01-10T19:02:08+05:30' });
+
+  expect(parseBackupFile(text).content.createdAt).toBe('2027-01-10T13:32:08.000Z');
+});
+
+it.each([
+  ['Term\n1\0', 'Term 1'],
+  [' ', 'School bells'],
+])('reads the name %j as %j', (name, expectedName) => {
+  expect(parseBackupFile(formatWithChanges({ name })).content.name).toBe(expectedName);
+});
+
 it('gives a backup or a typed failure for any input', () => {
   const changesArbitrary = fc.dictionary(fc.constantFrom(...Object.keys(backup)), fc.jsonValue());
   const property = fc.property(

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { integerSchema } from '../schemas';
 import { type Backup, type BackupContent, backupContentSchema } from './backup';
@@ -17,6 +18,15 @@ export function formatBackupFile({ id, ...backup }: Backup): string {
   return `${JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION, backup })}\n`;
 }
 
+/** The backup list shows `name` on one line, and compares `createdAt` as a string. */
+function normalizeContent(content: BackupContent): BackupContent {
+  return {
+    ...content,
+    name: content.name.replace(/\p{Cc}+/gu, ' ').trim() || content.source.name,
+    createdAt: parseISO(content.createdAt).toISOString(),
+  };
+}
+
 export function parseBackupFile(
   text: string,
 ): { kind: 'backup'; content: BackupContent } | { kind: BackupFileFailure } {
@@ -26,5 +36,6 @@ export function parseBackupFile(
   if (v.is(newerFileSchema, json.output)) return { kind: 'newer' };
 
   const file = v.safeParse(fileSchema, json.output, { abortEarly: true });
-  return file.success ? { kind: 'backup', content: file.output.backup } : { kind: 'damaged' };
+  if (!file.success) return { kind: 'damaged' };
+  return { kind: 'backup', content: normalizeContent(file.output.backup) };
 }
