@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { parseISO } from 'date-fns/parseISO';
 import { minBy } from 'es-toolkit/array/minBy';
 import type { DstTransition, TimeZoneSettings } from '../configuration/settings';
 
@@ -53,7 +54,7 @@ export function getPhoneLocalMs(now: Date): number {
 
 /** Converts YYYY-MM-DDTHH:MM:SS. Returns NaN if a field is out of range. */
 export function parseLocalTime(text: string): number {
-  return Date.parse(`${text}Z`);
+  return parseISO(`${text}Z`).getTime();
 }
 
 /** Returns YYYY-MM-DD and HH:MM:SS. */

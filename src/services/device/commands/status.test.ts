@@ -10,11 +10,13 @@ it('reads an empty time as null', async () => {
   });
 });
 
-it.each(['+STATUS:12', '+STATUS:12,"noon"', '+STATUS:12,"2027-13-10T14:32:08"'])(
-  'rejects %s',
-  async (line) => {
-    await expect(readStatus(createAnsweringClient([line]))).rejects.toMatchObject({
-      kind: 'invalidResponse',
-    });
-  },
-);
+it.each([
+  '+STATUS:12',
+  '+STATUS:12,"noon"',
+  '+STATUS:12,"2027-13-10T14:32:08"',
+  '+STATUS:12,"2027-02-31T14:32:08"',
+])('rejects %s', async (line) => {
+  await expect(readStatus(createAnsweringClient([line]))).rejects.toMatchObject({
+    kind: 'invalidResponse',
+  });
+});
