@@ -4,6 +4,9 @@ import { isTimeCell, splitTimeRange } from './parseTimeCell';
 import { parseWeekdaysCell } from './parseWeekdaysCell';
 import { type ColumnMapping, CSV_FIELDS, type CsvColumn, type CsvField } from './types';
 
+// Longer than any keyword. Normalizing a cell of 1 MB would block the UI thread.
+const MAX_HEADER_LENGTH = 64;
+
 /** Normalized headers, the most specific first. */
 const HEADER_KEYWORDS: Record<CsvField, string> = {
   name: 'name eventname nazwa nazwazdarzenia event zdarzenie title tytul period periodname lesson lekcja nrlekcji numerlekcji subject przedmiot label description opis nr lp',
@@ -20,7 +23,9 @@ const HEADER_KEYWORDS: Record<CsvField, string> = {
 
 /** Maps the fields whose header is known. A note in brackets, as in "Duration (s)", is ignored. */
 export function matchHeaders(headers: string[]): ColumnMapping {
-  const keywords = headers.map((header) => normalizeKeyword(header.replace(/[([].*/, '')));
+  const keywords = headers.map((header) =>
+    normalizeKeyword(header.slice(0, MAX_HEADER_LENGTH).replace(/[([].*/, '')),
+  );
   const mapping: ColumnMapping = {};
   for (const field of CSV_FIELDS) {
     const columnIndex = HEADER_KEYWORDS[field]

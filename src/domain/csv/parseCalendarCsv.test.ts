@@ -193,3 +193,14 @@ it.each([
 ])('refuses a file with %j', (refusal, text) => {
   expect(parseCalendarCsv(text)).toMatchObject({ events: [], refusal });
 });
+
+it('refuses more than 10,000 lines even if they are comments', () => {
+  expect(parseCalendarCsv(CLEAN_CSV + '#\n'.repeat(9999)).refusal).toEqual({
+    kind: 'tooManyRows',
+    rowCount: 10_001,
+  });
+});
+
+it('does not count the empty rows of a spreadsheet against the line limit', () => {
+  expect(parseCalendarCsv(CLEAN_CSV + ',,,,,,\n'.repeat(10_001)).events).toHaveLength(1);
+});

@@ -9,13 +9,21 @@ import type { CsvColumn, CsvRefusal, CsvRow } from './types';
 
 const DELIMITERS = [',', ';', '\t', '|'] as const;
 const SAMPLE_ROW_COUNT = 100;
+const SAMPLE_TEXT_LENGTH = 32 * 1024;
 const MAX_COLUMN_COUNT = 100;
+// Far above MAX_DRAFT_EVENT_COUNT, because titles, comments and repeated headers count too.
+const MAX_LINE_COUNT = 10_000;
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 interface CsvTable {
   columns: CsvColumn[];
   rows: CsvRow[];
   skippedRows: CsvRow[];
+}
+
+/** Counts the lines that hold more than delimiters, quotes and spaces, without parsing `text`. */
+function countNonEmptyLines(text: string): number {
+  return text.match(/[^\s,;|"].*/g)?.length ?? 0;
 }
 
 function trimCell(cell: string): string {
@@ -36,16 +44,22 @@ function parseRows(text: string, delimiter: string, maxRowCount?: number) {
   return { rows, quoteError: errors[0] };
 }
 
-const hasTime = ({ cells }: CsvRow) => cells.some(isTimeCell);
-
-function countKnownHeaders(row: CsvRow): number {
-  return hasTime(row) ? 0 : Object.keys(matchHeaders(row.cells)).length;
+function listUsableCells({ cells }: CsvRow): string[] {
+  return cells.slice(0, MAX_COLUMN_COUNT);
 }
 
-/** Papa's own guess compares cell counts, which a title row defeats. This one compares content. */
+function hasTime(row: CsvRow): boolean {
+  return listUsableCells(row).some(isTimeCell);
+}
+
+function countKnownHeaders(row: CsvRow): number {
+  return hasTime(row) ? 0 : Object.keys(matchHeaders(listUsableCells(row))).length;
+}
+
+/** Papa's own guess compares cell counts, which fails with a title row. This compares content. */
 function detectDelimiter(text: string): string {
   return maxBy(DELIMITERS, (delimiter) => {
-    const { rows } = parseRows(text, delimiter, SAMPLE_ROW_COUNT);
+    const { rows } = parseRows(text.slice(0, SAMPLE_TEXT_LENGTH), delimiter, SAMPLE_ROW_COUNT);
     return Math.max(0, ...rows.map(countKnownHeaders)) + rows.filter(hasTime).length;
   });
 }
@@ -74,8 +88,12 @@ export function readCsvTable(fileText: string): CsvTable | CsvRefusal {
   // UTF-16 without a byte order mark is valid UTF-8 with a NUL beside each letter.
   if (fileText.includes('\0')) return { kind: 'notUtf8' };
   const text = fileText.replace(/\r\n?/g, '\n').replace(/^\uFEFF?"?sep=.*/i, '');
+  const lineCount = countNonEmptyLines(text);
+  if (lineCount === 0) return { kind: 'noRows' };
+  if (lineCount > MAX_LINE_COUNT) return { kind: 'tooManyRows', rowCount: lineCount };
+
   const { rows: allRows, quoteError } = parseRows(text, detectDelimiter(text));
-  // An open quote swallows the rows after it, so no later row can be trusted.
+  // An unclosed quote makes every later row part of one cell.
   if (quoteError) return { kind: 'invalidQuotes', row: (quoteError.row ?? 0) + 1 };
 
   const header = findHeader(allRows);
