@@ -1,31 +1,24 @@
-import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { refreshProfiles } from '../stores/actions/profiles/refreshProfiles';
 import { useDeviceClient } from './useConnection';
 import { useDeviceQuery } from './useDeviceQuery';
 import { useRuntime } from './useRuntime';
+import { useStorageLoad } from './useStorageLoad';
 
 /** Loads the profiles stored for a device on first use. `profiles` is undefined until then. */
 export function useStoredProfiles(deviceId: string) {
   const profileStore = useRuntime().stores.profiles;
   const profiles = useStore(profileStore, (state) => state.profilesByDeviceId[deviceId]);
-  const [hasFailed, setHasFailed] = useState(false);
-
-  useEffect(() => {
-    if (profiles || hasFailed) return;
-    profileStore
-      .getState()
-      .loadProfiles(deviceId)
-      .catch(() => setHasFailed(true));
-  }, [profileStore, deviceId, profiles, hasFailed]);
-
-  return { profiles, hasFailed: hasFailed && !profiles, retryLoad: () => setHasFailed(false) };
+  const storageLoad = useStorageLoad(profiles !== undefined, () =>
+    profileStore.getState().loadProfiles(deviceId),
+  );
+  return { profiles, storageLoad };
 }
 
 /** Returns the stored profiles, and merges the device's into them while it is connected. */
 export function useProfiles(deviceId: string) {
   const runtime = useRuntime();
-  const { profiles, hasFailed, retryLoad } = useStoredProfiles(deviceId);
+  const { profiles, storageLoad } = useStoredProfiles(deviceId);
   const query = useDeviceQuery(useDeviceClient(deviceId), (client) =>
     refreshProfiles(runtime, client, deviceId),
   );
@@ -34,10 +27,12 @@ export function useProfiles(deviceId: string) {
     profiles: profiles ?? [],
     query,
     /** True while there is nothing to show yet. */
-    isLoading: profiles ? profiles.length === 0 && query.status === 'loading' : !hasFailed,
-    hasLoadFailed: hasFailed,
+    isLoading: profiles
+      ? profiles.length === 0 && query.status === 'loading'
+      : !storageLoad.hasFailed,
+    hasLoadFailed: storageLoad.hasFailed,
     retryLoad() {
-      retryLoad();
+      storageLoad.retryLoad();
       query.refreshData();
     },
   };

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 export interface StorageLoad {
   hasFailed: boolean;
@@ -11,10 +11,11 @@ export function useStorageLoad(
   loadRecords: () => Promise<unknown>,
 ): StorageLoad {
   const [hasFailed, setHasFailed] = useState(false);
+  const runLoad = useEffectEvent(loadRecords);
 
   useEffect(() => {
-    if (!isLoaded && !hasFailed) loadRecords().catch(() => setHasFailed(true));
-  }, [hasFailed, isLoaded, loadRecords]);
+    if (!isLoaded && !hasFailed) runLoad().catch(() => setHasFailed(true));
+  }, [hasFailed, isLoaded]);
 
-  return { hasFailed, retryLoad: () => setHasFailed(false) };
+  return { hasFailed: hasFailed && !isLoaded, retryLoad: () => setHasFailed(false) };
 }

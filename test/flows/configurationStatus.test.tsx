@@ -6,13 +6,11 @@ import {
 } from '../../dev/simulator/devices';
 import { openWorkspace } from '../support/app';
 import { openConfiguration, saveChanges } from '../support/configuration';
-import { listSentLines } from '../support/environment';
+import { listSentLines, setPhoneUtcOffset } from '../support/environment';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 
-// The phone is at UTC+01:00, like the tower clock, whatever the zone of the test machine.
-beforeEach(() => {
-  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-60);
-});
+// The tower clock is also at UTC+01:00.
+beforeEach(() => setPhoneUtcOffset(60));
 
 function createDriftingController(timeOffsetMs) {
   return { ...createFreshController(), timeZone: ['Europe/Warsaw', 60, 0], timeOffsetMs };

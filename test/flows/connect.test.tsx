@@ -32,7 +32,7 @@ it.each([
   ['Network name (SSID)', '', 'Enter the network name.'],
   ['Wi-Fi password', 'short', 'Use 8 to 63 characters.'],
   ['Device address', 'router', /^Enter an address such as/],
-])('rejects in "%s" the value %j', async (label, text, expectedError) => {
+])('shows an error under "%s" for the value %j', async (label, text, expectedError) => {
   await renderFreshApp();
   await pressButton('Connect manually');
 
@@ -49,6 +49,16 @@ it('points out a trailing space in the SSID', async () => {
   await enterText('Network name (SSID)', 'CTRL-4F21 ');
 
   expect(screen.getByText(/starts or ends with a space/)).toBeOnTheScreen();
+});
+
+it('asks before leaving Manual connect with typed text', async () => {
+  await renderFreshApp();
+  await pressButton('Connect manually');
+  await enterText('Wi-Fi password', NEW_PASSWORD);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
 it('connects after a wrong password is typed again', async () => {

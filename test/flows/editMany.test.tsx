@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { openOfflineDraft, readStoredEvents } from '../support/app';
 import { buildEvents } from '../support/builders';
 import { chooseMenuAction, pressButton, pressControl, setWheel } from '../support/interactions';
@@ -60,4 +62,16 @@ it('reverts a change of all events with one Undo', async () => {
   await pressButton('Undo');
 
   expect(await readStoredEvents(environment)).toEqual(eventsBefore);
+});
+
+it('drops the events that Undo removes from the selection', async () => {
+  await openOfflineDraft(buildEvents(3));
+  await chooseMenuAction('Actions for Timetable', 'Add lessons');
+  await pressButton('Add 16 events');
+  await chooseMenuAction('Actions for Timetable', 'Select events');
+  await pressButton('Select all');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('3 selected')).toBeOnTheScreen();
 });

@@ -3,22 +3,33 @@ import {
   createFreshController,
   createGateController,
   createSchoolBells,
+  createTowerClock,
 } from '../../dev/simulator/devices';
 import { renderApp, seedStorage } from '../support/app';
 import { readBackup } from '../support/backups';
-import { createEnvironment } from '../support/environment';
-import { connectManually, pressButton, pressControl } from '../support/interactions';
+import { createEnvironment, setPhoneUtcOffset } from '../support/environment';
+import {
+  chooseMenuAction,
+  connectManually,
+  pressButton,
+  pressControl,
+} from '../support/interactions';
 import { connectToSimulator } from '../support/runtime';
 
 const CONFIRM_BUTTON = /^Restore \d+ parts$/;
 
-/** Renders the app with School bells saved and backed up, and `targetDevice` in range. */
-async function renderWithBackup(targetDevice, platform) {
-  const environment = await createEnvironment([createSchoolBells(), targetDevice], platform);
-  await seedStorage(environment, async (runtime) => {
+/** Saves the first simulated device and a backup of it. */
+function seedBackup(environment) {
+  return seedStorage(environment, async (runtime) => {
     await connectToSimulator(runtime, environment.simulator);
     await runtime.stores.backups.getState().saveBackup(await readBackup(runtime));
   });
+}
+
+/** Renders the app with School bells saved and backed up, and `targetDevice` in range. */
+async function renderWithBackup(targetDevice, platform) {
+  const environment = await createEnvironment([createSchoolBells(), targetDevice], platform);
+  await seedBackup(environment);
   await renderApp(environment);
   return { services: environment.services, target: environment.simulators[1] };
 }
@@ -67,6 +78,34 @@ it('says why the firmware cannot take a part', async () => {
   await openReview(createGateController());
 
   expect(screen.getByText('The device has no OUT4.')).toBeOnTheScreen();
+});
+
+it('names a missing action by its label', async () => {
+  const device = createFreshController();
+
+  await openReview({ ...device, actions: device.actions.filter(({ name }) => name !== 'toggle') });
+
+  expect(screen.getByText('The device has no “Toggle” action.')).toBeOnTheScreen();
+});
+
+it('shows the time of a restored zone on the open Configuration tab', async () => {
+  const environment = await createEnvironment([
+    { ...createSchoolBells(), timeZone: ['Asia/Kathmandu', 345, 0] },
+    createTowerClock(),
+  ]);
+  await seedBackup(environment);
+  setPhoneUtcOffset(60);
+  await renderApp(environment);
+  await connectManually(environment.simulators[1].device);
+  await pressControl('tab', 'Configuration');
+  await screen.findByText('Matches phone');
+
+  await chooseMenuAction('More actions', 'Restore');
+  await pressButton('Restore: Template');
+  await pressButton('Restore 1 part');
+  await pressButton('Done');
+
+  expect(await screen.findByText('4 h 45 min ahead of phone')).toBeOnTheScreen();
 });
 
 it('removes a profile once its removal is ticked', async () => {

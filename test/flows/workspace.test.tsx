@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createGateController, createTowerClock } from '../../dev/simulator/devices';
 import { getPlatformRole } from '../../src/components/common/platformRole';
-import { openCalendarTab, openWorkspace, renderApp } from '../support/app';
+import { openCalendarTab, openWorkspace, renderApp, seedDevice } from '../support/app';
 import { createEnvironment } from '../support/environment';
 import {
   chooseMenuAction,
   connectManually,
   enterText,
   pressButton,
+  pressControl,
   returnToForeground,
 } from '../support/interactions';
 
@@ -65,4 +66,20 @@ it('shares the command log as text', async () => {
   await pressButton('Share as text');
 
   expect(services.fileService.sharedFiles[0].content).toMatch(/ok +AT\+OPTIONS\?/);
+});
+
+it('offers to load the command log again after a storage failure', async () => {
+  const environment = await createEnvironment();
+  await seedDevice(environment);
+  await renderApp(environment);
+  await chooseMenuAction('Actions for School bells', 'Open offline');
+  await pressButton('More actions');
+  jest
+    .spyOn(environment.services.keyValueStorage, 'multiGet')
+    .mockRejectedValueOnce(new Error('disk I/O error'));
+  await pressControl('menuitem', 'Command log');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('AT+OPTIONS?')).toBeOnTheScreen();
 });

@@ -27,3 +27,9 @@ export function fillStorage({ keyValueStorage }) {
     .spyOn(keyValueStorage, 'setItem')
     .mockRejectedValue(new Error('database or disk is full'));
 }
+
+/** Makes the phone report `offsetMin` east of UTC, whatever the zone of the test machine. */
+export function setPhoneUtcOffset(offsetMin) {
+  const spy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-offsetMin);
+  registerCleanup(() => spy.mockRestore());
+}

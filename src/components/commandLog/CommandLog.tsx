@@ -1,14 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import type { CommandLogEntry } from '../../domain/commandLog';
 import type { Device } from '../../domain/device';
 import { createFileName } from '../../domain/fileName';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useSnackbar } from '../../hooks/useSnackbar';
 import { AppButton } from '../common/AppButton';
 import { BottomBar } from '../common/BottomBar';
 import { CardSegment } from '../common/Card';
@@ -17,20 +14,16 @@ import { ListContent } from '../common/ListContent';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
-import { SkeletonRows } from '../common/SkeletonRows';
+import { StorageLoadState } from '../common/StorageLoadState';
 import { CommandLogRow } from './CommandLogRow';
+import { useCommandLog } from './useCommandLog';
 
 export function CommandLog({ device }: { device: Device }) {
   const { t } = useTranslation();
-  const { stores, services } = useRuntime();
+  const { services } = useRuntime();
   const { formatDate } = useFormatters();
-  const { reportError } = useSnackbar();
-  const entries = useStore(stores.commandLog, (state) => state.entriesByDeviceId[device.id]);
+  const { entries, storageLoad } = useCommandLog(device.id);
   const header = <ScreenHeader title={t('commandLog.title')} />;
-
-  useEffect(() => {
-    stores.commandLog.getState().loadLog(device.id).catch(reportError);
-  }, [device.id, reportError, stores]);
 
   const [shareLog] = useAsyncAction((sharedEntries: CommandLogEntry[]) => {
     const heading = [device.name, device.model, device.firmware, device.serialNumber].join(' · ');
@@ -56,7 +49,7 @@ export function CommandLog({ device }: { device: Device }) {
               message={t('commandLog.empty.message')}
             />
           ) : (
-            <SkeletonRows />
+            <StorageLoadState {...storageLoad} />
           )}
         </ScrollContent>
       </Screen>

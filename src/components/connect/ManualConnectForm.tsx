@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_HOST, isValidHost } from '../../domain/credentials';
 import { getExpectedSsid } from '../../domain/device';
 import { useConnectNavigation } from '../../hooks/useConnectNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { ConnectDestination } from '../../navigation/types';
 import { createNetworkTarget } from '../../stores/actions/connection/connectDevice';
@@ -31,6 +33,10 @@ export function ManualConnectForm({ destination }: { destination?: ConnectDestin
     defaultValues: { ssid: '', password: '', isRemembered: true, host: DEFAULT_HOST },
   });
 
+  // A successful connection removes this screen from under the Connect screen, with no question.
+  const isFocused = useIsFocused();
+  useDiscardGuard(form.formState.isDirty && isFocused);
+
   function createTarget() {
     const { ssid, host } = form.getValues();
     const [device, ...others] = stores.devices
@@ -40,17 +46,15 @@ export function ManualConnectForm({ destination }: { destination?: ConnectDestin
     return { ...createNetworkTarget(ssid), host: host.trim(), deviceId };
   }
 
-  const submitForm = form.handleSubmit(({ password, isRemembered }) =>
-    startConnection(createTarget(), { kind: 'enteredPassword', password, isRemembered }),
-  );
-
-  function submitWithPassword(password: string) {
+  function connectWithPassword(password: string) {
     const isRemembered = form.getValues('isRemembered');
-    void form.trigger(['ssid', 'host'], { shouldFocus: true }).then((isValid) => {
-      if (isValid) {
-        startConnection(createTarget(), { kind: 'enteredPassword', password, isRemembered });
-      }
-    });
+    startConnection(createTarget(), { kind: 'enteredPassword', password, isRemembered });
+  }
+
+  const submitForm = form.handleSubmit(({ password }) => connectWithPassword(password));
+
+  async function submitOfferedPassword(password: string) {
+    if (await form.trigger(['ssid', 'host'], { shouldFocus: true })) connectWithPassword(password);
   }
 
   async function joinInSettings() {
@@ -79,7 +83,7 @@ export function ManualConnectForm({ destination }: { destination?: ConnectDestin
             <RememberPasswordSwitch />
           </Card>
         </FormProvider>
-        <PasswordOffers excludedDeviceId={null} onSelect={submitWithPassword} />
+        <PasswordOffers excludedDeviceId={null} onSelect={submitOfferedPassword} />
         <Card>
           <Controller
             control={form.control}

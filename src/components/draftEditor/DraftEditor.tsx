@@ -1,6 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { xor } from 'es-toolkit/array/xor';
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDraft } from '../../domain/calendar/draft';
 import { useDevice } from '../../hooks/useDevice';
@@ -17,6 +16,7 @@ import { DraftHeader } from './DraftHeader';
 import { EventList } from './EventList';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHeader } from './SelectionHeader';
+import { useEventSelection } from './useEventSelection';
 
 interface DraftEditorProps {
   draft: CalendarDraft;
@@ -32,15 +32,9 @@ export function DraftEditor({ draft, scope, shouldUpload }: DraftEditorProps) {
   const device = useDevice(deviceId);
   const exportDraft = useExportDraft(draft);
   const { startUpload, uploadSheet } = useUpload(scope, shouldUpload ? draftId : undefined);
-  // Null outside the selection mode.
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const { selectedIds, setSelectedIds, toggleSelection } = useEventSelection(draft.events);
   const hasEvents = draft.events.length > 0;
 
-  usePreventRemove(selectedIds !== null, () => setSelectedIds(null));
-  const toggleSelection = useCallback(
-    (eventId: string) => setSelectedIds((ids) => xor(ids ?? [], [eventId])),
-    [],
-  );
   const openEvent = useCallback(
     (eventId?: string) => navigation.navigate('EventEditor', { draftId, deviceId, eventId }),
     [deviceId, draftId, navigation],

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { ProfileSource } from '../../hooks/useProfiles';
 import { EmptyState } from '../common/EmptyState';
-import { Notice } from '../common/Notice';
 import { SkeletonRows } from '../common/SkeletonRows';
+import { StorageLoadState } from '../common/StorageLoadState';
 import { QueryFailureNotice } from '../workspace/QueryFailureNotice';
 
 interface ProfileLoadStateProps {
@@ -15,15 +15,7 @@ export function ProfileLoadState({ source, emptyMessage }: ProfileLoadStateProps
   const { t } = useTranslation();
   const { profiles, query, isLoading, hasLoadFailed, retryLoad } = source;
 
-  if (hasLoadFailed) {
-    return (
-      <Notice
-        tone="error"
-        message={t('profiles.loadFailed')}
-        actions={[{ label: t('common.tryAgain'), onPress: retryLoad }]}
-      />
-    );
-  }
+  if (hasLoadFailed) return <StorageLoadState hasFailed retryLoad={retryLoad} />;
   if (isLoading) return <SkeletonRows />;
   if (query.status === 'failed') return <QueryFailureNotice query={query} />;
   if (profiles.length > 0) return null;

@@ -1,10 +1,13 @@
+import { noop } from 'es-toolkit/function/noop';
 import { useRef, useState } from 'react';
 import type { Backup } from '../../domain/backup/backup';
 import type { Device } from '../../domain/device';
+import { hasCapability } from '../../domain/firmware';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDeviceClient } from '../../hooks/useConnection';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createSteps, type RestoreStep, runRestore } from '../../stores/actions/backup/runRestore';
+import { refreshStatus } from '../../stores/actions/configuration/refreshStatus';
 import { RestoreReport } from './RestoreReport';
 import { RestoreReview } from './RestoreReview';
 
@@ -30,6 +33,8 @@ export function RestoreFlow({ backup, device, onDone }: RestoreFlowProps) {
       signal,
       onProgress: setSteps,
     });
+    // A new zone changes the time on the open tabs. A failed read does not affect the report.
+    if (hasCapability(device, 'status')) refreshStatus(runtime, client, device.id).catch(noop);
   });
 
   if (!steps) {

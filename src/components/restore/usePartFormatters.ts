@@ -5,6 +5,7 @@ import type { RestoreChange } from '../../domain/backup/restoreChange';
 import { areEventListsEqual, type EventFields } from '../../domain/calendar/event';
 import type { Device } from '../../domain/device';
 import type { ProfileFields } from '../../domain/profiles/profile';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useOutputs } from '../../hooks/useOutputs';
 import type { RestoreStep } from '../../stores/actions/backup/runRestore';
 import { useConfigurationFormatters } from '../configuration/useConfigurationFormatters';
@@ -19,6 +20,7 @@ interface ChangeTexts {
 
 export function usePartFormatters(device: Device) {
   const { t } = useTranslation();
+  const { formatAction } = useFormatters();
   const { formatOutputAction } = useOutputs(device);
   const { formatClockSettings, formatZoneSummary } = useConfigurationFormatters();
 
@@ -96,8 +98,12 @@ export function usePartFormatters(device: Device) {
     }
   }
 
-  const describeBlocker = (blocker: RestoreBlocker) =>
-    t(`restore.blockers.${blocker.kind}`, { value: 'value' in blocker ? blocker.value : '' });
+  function describeBlocker(blocker: RestoreBlocker): string {
+    const value = 'value' in blocker ? String(blocker.value) : '';
+    return t(`restore.blockers.${blocker.kind}`, {
+      value: blocker.kind === 'action' ? formatAction(value) : value,
+    });
+  }
 
   /** Says why a step failed or was skipped. Null for any other step. */
   function describeCause({ result, blocker }: RestoreStep): string | null {

@@ -2,7 +2,6 @@ export const profiles = {
   title: 'Input profiles ({{total}} of {{limit}})',
   add: 'Add profile',
   full: 'The device has no room for more profiles. Delete one to add another.',
-  loadFailed: "Couldn't open the profiles saved on this phone.",
   empty: {
     title: 'No profiles yet',
     message:

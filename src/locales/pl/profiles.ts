@@ -5,7 +5,6 @@ export const profiles: PolishTranslation<typeof english> = {
   title: 'Profile wejść ({{total}} z {{limit}})',
   add: 'Dodaj profil',
   full: 'Urządzenie nie pomieści więcej profili. Usuń jeden, aby dodać nowy.',
-  loadFailed: 'Nie udało się otworzyć profili zapisanych w telefonie.',
   empty: {
     title: 'Nie ma jeszcze profili',
     message:
