@@ -1,14 +1,8 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { getPlatformRole } from '../../src/components/common/platformRole';
-import { openOfflineDraft, openWorkspace } from '../support/app';
-import { buildEvent } from '../support/builders';
+import { openEventEditor, openWorkspace } from '../support/app';
 import { pressButton, pressControl } from '../support/interactions';
-
-async function openEventEditor() {
-  await openOfflineDraft([buildEvent()]);
-  await pressButton('Morning bell');
-}
 
 it.each([
   ['Wi-Fi setup', 'Password set'],

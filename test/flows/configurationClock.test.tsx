@@ -50,7 +50,7 @@ it('rejects a typed shift outside the range', async () => {
   expect(screen.getByText('Enter a whole number from −720 to 720.')).toBeOnTheScreen();
 });
 
-it('works the shift out from the dial and the stored shift, not an unsaved one', async () => {
+it('calculates the shift from the dial and the stored shift, not an unsaved one', async () => {
   const { simulator } = await openConfiguration({
     ...createTowerClock(),
     clock: ['minutePulse', 5],

@@ -28,7 +28,7 @@ it('saves a zone found by its Polish name', async () => {
   expect(simulator.device.timeZone).toEqual(['Asia/Kolkata', 330, 0]);
 });
 
-it('puts a rule that starts at hour 26 into words, with its next change', async () => {
+it('describes a rule that starts at hour 26, with its next change', async () => {
   await openPicker();
 
   await enterText('Search for a city', 'Jerusalem');

@@ -81,7 +81,7 @@ it('explains a forgotten password', async () => {
   expect(await screen.findByText(/never reveals its password/)).toBeOnTheScreen();
 });
 
-it('tries the saved password again once the device is back', async () => {
+it('retries the saved password after power is restored', async () => {
   const { simulator } = await renderWithSavedDevice();
   simulator.cutPower();
   await pressButton('School bells');

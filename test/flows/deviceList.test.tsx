@@ -40,7 +40,7 @@ it('lists the most recently connected device first', async () => {
   ]);
 });
 
-it('tells devices with one name apart by their serial numbers', async () => {
+it('distinguishes devices with the same name by their serial numbers', async () => {
   await renderSavedDevices(createControllers(2));
 
   expect(screen.getByText('Controller #1000')).toBeOnTheScreen();

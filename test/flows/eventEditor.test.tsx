@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { openOfflineDraft, readStoredEvents } from '../support/app';
+import { openEventEditor, openOfflineDraft, readStoredEvents } from '../support/app';
 import { buildEvent } from '../support/builders';
 import { fillStorage } from '../support/environment';
 import {
@@ -10,12 +10,6 @@ import {
   pressControl,
   setWheel,
 } from '../support/interactions';
-
-async function openEventEditor() {
-  const environment = await openOfflineDraft([buildEvent()]);
-  await pressButton('Morning bell');
-  return environment;
-}
 
 async function setStartSeconds(seconds) {
   await pressButton('Start time');

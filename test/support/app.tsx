@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { disconnectDevice } from '../../src/stores/actions/connection/disconnectDevice';
+import { buildEvent } from './builders';
 import { createEnvironment } from './environment';
 import { pressButton, pressControl } from './interactions';
 import { connectToSimulator, startRuntime, waitForWrites } from './runtime';
@@ -76,4 +77,11 @@ export function openCalendarTab(events, devices) {
     devices,
     prepareData: (environment) => seedDraft(environment, { events }),
   });
+}
+
+/** Renders the app with no device, at the editor of the event "Morning bell". */
+export async function openEventEditor() {
+  const environment = await openOfflineDraft([buildEvent()]);
+  await pressButton('Morning bell');
+  return environment;
 }

@@ -9,7 +9,7 @@ import { loadAppData } from '../../stores/actions/loadAppData';
 import { Logo } from '../common/Logo';
 import { FatalErrorView } from './FatalErrorView';
 
-// Equal to `imageWidth` in app.json, so that the splash screen gives way without a jump.
+// Equal to `imageWidth` in app.json, so that the logo keeps its size after the splash screen.
 const SPLASH_LOGO_SIZE = 240;
 
 /** Renders `children` once the stored data has loaded, and reports storage failures. */

@@ -16,8 +16,10 @@ import { ScrollContent } from '../common/ScrollContent';
 import { TextField } from '../common/TextField';
 import { DeviceScreenHeader } from '../workspace/DeviceScreenHeader';
 import { BackupContentSection } from './BackupContentSection';
-import { SlotDraftSection, useSlotDrafts } from './SlotDraftSection';
-import { SnapshotLoadState, useSnapshot } from './SnapshotLoadState';
+import { SlotDraftSection } from './SlotDraftSection';
+import { SnapshotLoadState } from './SnapshotLoadState';
+import { useSlotDrafts } from './useSlotDrafts';
+import { useSnapshot } from './useSnapshot';
 
 export function CreateBackupForm({ device }: { device: Device }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { StorageLoad } from '../../hooks/useStorageLoad';
 import { Notice } from './Notice';
 import { SkeletonRows } from './SkeletonRows';
 
-/** Stands in for stored records that have not loaded. */
+/** The loading or failed state of a storage read. */
 export function StorageLoadState({ hasFailed, retryLoad }: StorageLoad) {
   const { t } = useTranslation();
   if (!hasFailed) return <SkeletonRows />;

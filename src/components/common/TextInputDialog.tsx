@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { describeError } from '../../hooks/useSnackbar';
+import { describeError } from '../../locales/errorMessages';
 import { AppDialog } from './AppDialog';
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
+import { describeWriteFailure } from '../../locales/errorMessages';
 import { isOutcomeUnknown } from '../../services/device/DeviceError';
 import type { PartResult, SaveResults } from '../../stores/actions/configuration/saveConfiguration';
 import { BottomSheet } from '../common/BottomSheet';
@@ -28,8 +29,7 @@ function PartNotice<Value>({ title, result, formatValue }: PartNoticeProps<Value
 
   function getMessage() {
     if (result.status === 'verified') return t('configuration.saved');
-    if (result.status === 'unconfirmed') return t('errors.unconfirmed');
-    if (result.status === 'failed') return t(`errors.device.${result.errorKind}`);
+    if (result.status !== 'mismatch') return describeWriteFailure(result, t);
     return t('configuration.result.mismatch', {
       expected: formatValue(result.expected),
       actual: formatValue(result.actual),

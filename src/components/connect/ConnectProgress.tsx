@@ -3,14 +3,13 @@ import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDevice } from '../../hooks/useDevice';
-import { useRuntime } from '../../hooks/useRuntime';
 import type { ConnectionTarget, JoinMethod } from '../../stores/connectionStore';
 import { AppButton } from '../common/AppButton';
 import { RowCard } from '../common/Card';
 import { StateSummary } from '../common/EmptyState';
-import { Notice } from '../common/Notice';
 import { StepRow } from '../common/StepRow';
 import { ConnectLayout } from './ConnectLayout';
+import { SystemAlertNotice } from './SystemAlertNotice';
 
 interface ConnectProgressProps {
   target: ConnectionTarget;
@@ -21,7 +20,6 @@ interface ConnectProgressProps {
 export function ConnectProgress({ target, method, hasJoined }: ConnectProgressProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasLocalNetworkAlert } = useRuntime().services.wifiService;
   const device = useDevice(target.deviceId);
   const usesSavedPassword = method?.kind === 'savedPassword' && device?.passwordSaved;
   useAnnouncement(t(hasJoined ? 'connect.identifying' : 'connect.joining'));
@@ -47,9 +45,7 @@ export function ConnectProgress({ target, method, hasJoined }: ConnectProgressPr
         />
         <StepRow status={hasJoined ? 'running' : 'waiting'} title={t('connect.identifying')} />
       </RowCard>
-      <Notice
-        message={t(hasLocalNetworkAlert ? 'connect.localNetworkHint' : 'connect.noInternetHint')}
-      />
+      <SystemAlertNotice />
     </ConnectLayout>
   );
 }

@@ -10,13 +10,13 @@ import { RowCard } from '../common/Card';
 import { StateSummary } from '../common/EmptyState';
 import { NumberBadge } from '../common/IconBadge';
 import { ListRow } from '../common/ListRow';
-import { Notice } from '../common/Notice';
 import { ConnectLayout } from './ConnectLayout';
+import { SystemAlertNotice } from './SystemAlertNotice';
 
 export function SystemJoinPrompt({ target }: { target: ConnectionTarget }) {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { systemSettingsService, wifiService } = runtime.services;
+  const { systemSettingsService } = runtime.services;
   const { prefixes } = useSsidPrefixes();
 
   const [openWifiSettings] = useAsyncAction(() => systemSettingsService.openSettings('wifi'));
@@ -51,11 +51,7 @@ export function SystemJoinPrompt({ target }: { target: ConnectionTarget }) {
           <ListRow key={step} title={step} leading={<NumberBadge value={index + 1} />} />
         ))}
       </RowCard>
-      <Notice
-        message={t(
-          wifiService.hasLocalNetworkAlert ? 'connect.localNetworkHint' : 'connect.noInternetHint',
-        )}
-      />
+      <SystemAlertNotice />
     </ConnectLayout>
   );
 }

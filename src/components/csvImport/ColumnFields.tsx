@@ -1,8 +1,9 @@
 import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { CSV_FIELDS, type CsvField } from '../../domain/csv/types';
-import { type Device, getOutputLabel } from '../../domain/device';
+import { type Device } from '../../domain/device';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useOutputs } from '../../hooks/useOutputs';
 import { Card } from '../common/Card';
 import { DropdownField } from '../common/DropdownField';
 import { Section } from '../common/Section';
@@ -18,6 +19,7 @@ interface ColumnFieldsProps {
 
 export function ColumnFields({ preview, device }: ColumnFieldsProps) {
   const { t } = useTranslation();
+  const { getLabel } = useOutputs(device);
   const { formatWeekdays, formatAction, formatDuration } = useFormatters();
   const { columns, mapping, defaults, usesDefaultWeekdays, applyEdits } = preview;
   const options = [
@@ -35,7 +37,7 @@ export function ColumnFields({ preview, device }: ColumnFieldsProps) {
       name: defaults.name,
       weekdays: usesDefaultWeekdays ? formatWeekdays(defaults.weekdays) : undefined,
       action: formatAction(defaults.action),
-      output: getOutputLabel(device?.outputLabels, defaults.output),
+      output: getLabel(defaults.output),
       duration: formatDuration(defaults.durationSec),
     };
     const value = values[field];

@@ -8,7 +8,7 @@ import { useOutputs } from '../../hooks/useOutputs';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { StatusBadge } from '../common/StatusBadge';
-import { EventTime } from '../draftEditor/EventRow';
+import { EventTime } from '../draftEditor/EventTime';
 import { truncateValue } from './truncateValue';
 
 interface PreviewEventRowProps {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { getNameError } from '../../domain/name';
 import { RowCard } from '../common/Card';
 import { ExpandableRows } from '../common/ExpandableRows';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
+import { InvalidNamesNotice } from '../draftEditor/InvalidNamesNotice';
 import { AmbiguityQuestion } from './AmbiguityQuestion';
 import { truncateValue } from './truncateValue';
 import type { CsvPreview } from './useCsvPreview';
@@ -15,7 +15,6 @@ const INITIAL_ERROR_COUNT = 3;
 export function PreviewNotices({ preview }: { preview: CsvPreview }) {
   const { t } = useTranslation();
   const { events, errors, errorRowCount, columns, mapping, edits, applyEdits } = preview;
-  const invalidNameCount = events.filter(({ name }) => getNameError(name) !== null).length;
   const unusedLabels = columns
     .filter(({ sampleValue }, index) => sampleValue && !Object.values(mapping).includes(index))
     .map(({ label }) => truncateValue(label));
@@ -50,19 +49,7 @@ export function PreviewNotices({ preview }: { preview: CsvPreview }) {
           </RowCard>
         </Section>
       )}
-      {invalidNameCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t('events.names.invalid', { count: invalidNameCount })}
-          actions={[
-            {
-              label: t('events.names.fixAll'),
-              icon: 'auto-fix',
-              onPress: () => applyEdits({ shouldFixNames: true }),
-            },
-          ]}
-        />
-      )}
+      <InvalidNamesNotice events={events} onFixAll={() => applyEdits({ shouldFixNames: true })} />
       {unusedLabels.length > 0 && (
         <Notice message={t('csvImport.unusedColumns', { columns: unusedLabels.join(', ') })} />
       )}

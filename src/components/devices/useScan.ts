@@ -16,15 +16,15 @@ export function useScan() {
   const [startScan] = useAsyncAction(async () => {
     if (!wifiService.supportsScan) return setScan({ status: 'unavailable' });
 
-    const mayScan =
+    const canScan =
       (await wifiService.hasPermission()) ||
       (await requestConfirmation({
         title: t('devices.permission.title'),
         message: t('devices.permission.message'),
         confirmLabel: t('common.continue'),
-        cancelLabel: t('devices.permission.decline'),
+        cancelLabel: t('common.notNow'),
       }));
-    if (!mayScan) return setScan({ status: 'blocked', blocker: 'permissionDenied' });
+    if (!canScan) return setScan({ status: 'blocked', blocker: 'permissionDenied' });
 
     setScan({ status: 'scanning' });
     setScan(await wifiService.scanNetworks());

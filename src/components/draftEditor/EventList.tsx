@@ -20,6 +20,7 @@ import { WeekCard } from '../week/WeekCard';
 import { DraftSummary } from './DraftSummary';
 import { EventRow } from './EventRow';
 import { InvalidNamesNotice } from './InvalidNamesNotice';
+import { useFixNames } from './useFixNames';
 
 interface EventListProps {
   draftId: string;
@@ -58,6 +59,7 @@ export function EventList({
   const { t } = useTranslation();
   const { formatDateRule, formatFullDate } = useFormatters();
   const { getCurrentTime } = useRuntime().services;
+  const fixNames = useFixNames(draftId);
   const [view, setView] = useState<'list' | 'week'>('list');
   const [selectedDate, setSelectedDate] = useState(getCurrentTime);
   const options = device?.options ?? DEFAULT_OPTIONS;
@@ -82,7 +84,7 @@ export function EventList({
         ]}
         onChange={setView}
       />
-      <InvalidNamesNotice draftId={draftId} events={events} />
+      <InvalidNamesNotice events={events} onFixAll={fixNames} />
       {view === 'list' ? (
         <DraftSummary events={events} device={device} warningCount={warnings.size} />
       ) : (

@@ -1,17 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { CalendarEvent } from '../../domain/calendar/draft';
-import type { EventFields } from '../../domain/calendar/event';
 import type { EventWarning } from '../../domain/calendar/warnings';
 import type { Device } from '../../domain/device';
 import { DEFAULT_OPTIONS } from '../../domain/firmware';
 import { findInvalidFields } from '../../domain/outputAction';
 import { useOutputs } from '../../hooks/useOutputs';
-import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { StatusBadge } from '../common/StatusBadge';
 import { CheckboxIcon } from '../common/ToggleRow';
+import { EventTime } from './EventTime';
 
 interface EventRowProps {
   event: CalendarEvent;
@@ -21,27 +19,6 @@ interface EventRowProps {
   isSelected: boolean | undefined;
   onOpen: (eventId: string) => void;
   onToggle: (eventId: string) => void;
-}
-
-/** The start time beside a bar in the colour of the output, for a ListRow's `leading`. */
-export function EventTime({ event, device }: { event: EventFields; device: Device | undefined }) {
-  const { getColor } = useOutputs(device);
-  const [hours, minutes, seconds] = event.startTime.split(':');
-  return (
-    <>
-      <View style={styles.time}>
-        <AppText variant="titleLarge" isTabular>{`${hours}:${minutes}`}</AppText>
-        {seconds !== '00' && (
-          <AppText
-            variant="labelMedium"
-            color="onSurfaceVariant"
-            isTabular
-          >{`:${seconds}`}</AppText>
-        )}
-      </View>
-      <View style={[styles.outputBar, { backgroundColor: getColor(event.output) }]} />
-    </>
-  );
 }
 
 function EventBadge({
@@ -79,9 +56,4 @@ export const EventRow = memo(function EventRow(props: EventRowProps) {
       onLongPress={() => onToggle(event.id)}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  time: { alignItems: 'flex-end' },
-  outputBar: { width: 4, alignSelf: 'stretch', marginVertical: 2, borderRadius: 2 },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { type Device, getOutputLabel } from '../../domain/device';
+import { type Device } from '../../domain/device';
 import { DEFAULT_OPTIONS } from '../../domain/firmware';
+import { useOutputs } from '../../hooks/useOutputs';
 import { DropdownField } from '../common/DropdownField';
 
 interface OutputFieldProps {
@@ -11,6 +12,7 @@ interface OutputFieldProps {
 
 export function OutputField({ device, value, onChange }: OutputFieldProps) {
   const { t } = useTranslation();
+  const { getLabel } = useOutputs(device);
   const { outputs } = device?.options ?? DEFAULT_OPTIONS;
   return (
     <DropdownField
@@ -18,7 +20,7 @@ export function OutputField({ device, value, onChange }: OutputFieldProps) {
       value={value}
       options={outputs.map((output) => ({
         value: output,
-        label: getOutputLabel(device?.outputLabels, output),
+        label: getLabel(output),
       }))}
       error={device && !outputs.includes(value) ? t('fields.invalid.output') : null}
       onChange={onChange}

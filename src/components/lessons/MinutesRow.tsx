@@ -18,7 +18,7 @@ interface MinutesRowProps {
 export function MinutesRow(props: MinutesRowProps) {
   const { title, value, min, onChange } = props;
   const { t } = useTranslation();
-  const [isTyping, setIsTyping] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function validateMinutes(text: string) {
     const isValid = /^\d+$/.test(text) && Number(text) >= min && Number(text) <= MAX_MIN;
@@ -32,9 +32,9 @@ export function MinutesRow(props: MinutesRowProps) {
         valueText={`${value} min`}
         max={MAX_MIN}
         step={STEP_MIN}
-        onValuePress={() => setIsTyping(true)}
+        onValuePress={() => setIsDialogOpen(true)}
       />
-      {isTyping && (
+      {isDialogOpen && (
         <TextInputDialog
           title={title}
           label={t('lessons.minutes')}
@@ -43,7 +43,7 @@ export function MinutesRow(props: MinutesRowProps) {
           keyboardType="number-pad"
           validateValue={validateMinutes}
           onSubmit={(text) => onChange(Number(text))}
-          onClose={() => setIsTyping(false)}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
     </>

@@ -35,7 +35,7 @@ export function DifferenceSheet({ status, onChoose, ...comparison }: DifferenceS
       icon={<IconBadge {...DIFFERENCE_BADGES[status]} size={48} />}
       title={t(`profiles.${status}.title`, { index: expected.index })}
       subtitle={t(`profiles.${status}.message`, { name: expected.name })}
-      secondaryAction={{ label: t('profiles.notNow'), onPress: () => onChoose('close') }}
+      secondaryAction={{ label: t('common.notNow'), onPress: () => onChoose('close') }}
       primaryAction={sendAction}
       onDismiss={() => onChoose('close')}
     >

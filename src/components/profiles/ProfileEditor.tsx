@@ -7,9 +7,8 @@ import { AppButton } from '../common/AppButton';
 import { AppIconButton } from '../common/AppIconButton';
 import { BottomBar } from '../common/BottomBar';
 import { Screen } from '../common/Screen';
-import { ScreenHeader } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
-import { ConnectionBanner } from '../workspace/ConnectionBanner';
+import { DeviceScreenHeader } from '../workspace/DeviceScreenHeader';
 import { ProfileForm } from './ProfileForm';
 import { ProfileSummary } from './ProfileSummary';
 import { useProfileDeletion } from './useProfileDeletion';
@@ -52,14 +51,12 @@ export function ProfileEditor({ device, index, profile }: ProfileEditorProps) {
   return (
     <Screen
       header={
-        <>
-          <ScreenHeader
-            exitKind="close"
-            title={t('profiles.profileName', { index })}
-            action={!isSending && deleteButton}
-          />
-          <ConnectionBanner device={device} isShownWhenIdle />
-        </>
+        <DeviceScreenHeader
+          device={device}
+          exitKind="close"
+          title={t('profiles.profileName', { index })}
+          action={!isSending && deleteButton}
+        />
       }
       footer={
         <BottomBar hint={disabledReason}>

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { SPACING } from '../../constants/layout';
-import { type Device, getOutputLabel } from '../../domain/device';
+import { type Device } from '../../domain/device';
 import type { RemoteCommand } from '../../domain/remote/command';
+import { useOutputs } from '../../hooks/useOutputs';
 import { AppButton } from '../common/AppButton';
 import type { IconName } from '../common/AppIcon';
 import { useRemoteCommand } from './useRemoteCommand';
@@ -25,13 +26,11 @@ interface CommandButtonProps {
 
 export function CommandButton({ device, command }: CommandButtonProps) {
   const { t } = useTranslation();
+  const { getLabel } = useOutputs(device);
   const { width, fontScale } = useWindowDimensions();
   const { sendCommand, canSend, isPending } = useRemoteCommand(device, command);
   const label = t(`remote.commands.${command.kind}`);
-  const accessibilityLabel =
-    'output' in command
-      ? `${label}: ${getOutputLabel(device.outputLabels, command.output)}`
-      : label;
+  const accessibilityLabel = 'output' in command ? `${label}: ${getLabel(command.output)}` : label;
 
   return (
     <View>

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { type Device, getOutputLabel } from '../../domain/device';
+import { type Device } from '../../domain/device';
 import { getTargetKey, type StopCommand } from '../../domain/remote/command';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useOutputs } from '../../hooks/useOutputs';
 import { useRuntime } from '../../hooks/useRuntime';
 import { AppIcon } from '../common/AppIcon';
 import { HeaderBanner } from '../workspace/HeaderBanner';
@@ -16,13 +17,14 @@ const MAX_HEIGHT_RATIO = 0.22;
 
 function FailedStopBanner({ device, command }: { device: Device; command: StopCommand }) {
   const { t } = useTranslation();
+  const { getLabel } = useOutputs(device);
   const { colors } = useAppTheme();
   const { removeFailedStop } = useRuntime().stores.remote.getState();
   const { sendCommand, canSend, isPending } = useRemoteCommand(device, command);
   const label = t(`remote.retry.${command.kind}`);
   const message =
     command.kind === 'off'
-      ? t('remote.failed.off', { name: getOutputLabel(device.outputLabels, command.output) })
+      ? t('remote.failed.off', { name: getLabel(command.output) })
       : t('remote.failed.stop');
   useAnnouncement(message);
 

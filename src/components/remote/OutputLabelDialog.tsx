@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { type Device, getOutputLabel } from '../../domain/device';
+import { type Device } from '../../domain/device';
 import { isDuplicateLabel, MAX_OUTPUT_LABEL_LENGTH } from '../../domain/remote/outputLabels';
+import { useOutputs } from '../../hooks/useOutputs';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { saveOutputLabel } from '../../stores/actions/remote/saveOutputLabel';
@@ -14,9 +15,10 @@ interface OutputLabelDialogProps {
 
 export function OutputLabelDialog({ device, output, onClose }: OutputLabelDialogProps) {
   const { t } = useTranslation();
+  const { getLabel } = useOutputs(device);
   const runtime = useRuntime();
   const { showUndo } = useSnackbar();
-  const storedLabel = getOutputLabel(device.outputLabels, output);
+  const storedLabel = getLabel(output);
   const hasLabel = storedLabel !== output;
 
   async function submitLabel(label: string) {

@@ -4,6 +4,7 @@ import type { Device } from '../../domain/device';
 import { useDeviceClient } from '../../hooks/useConnection';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { describeWriteFailure } from '../../locales/errorMessages';
 import { saveVolume } from '../../stores/actions/remote/saveVolume';
 import { useResultFeedback } from './useResultFeedback';
 
@@ -29,9 +30,8 @@ export function useVolume(device: Device) {
       case 'mismatch':
         return reportFailure(t('remote.volume.mismatch', { expected, actual: result.actual }));
       case 'unconfirmed':
-        return reportFailure(t('errors.unconfirmed'));
       case 'failed':
-        return reportFailure(t(`errors.device.${result.errorKind}`));
+        return reportFailure(describeWriteFailure(result, t));
       case 'superseded':
         return;
     }

@@ -4,6 +4,7 @@ import type { Device } from '../../domain/device';
 import { hasCapability } from '../../domain/firmware';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { describeWriteFailure } from '../../locales/errorMessages';
 import type { WriteResult } from '../../services/device/writeAndVerify';
 import { resetCounters } from '../../stores/actions/configuration/resetCounters';
 import { AppText } from '../common/AppText';
@@ -23,8 +24,7 @@ export function CounterSection({ device, status }: { device: Device; status: Dev
 
   function reportResult(result: WriteResult<number>) {
     if (result.status === 'verified') return showSuccess(t('status.reset.verified'));
-    if (result.status === 'unconfirmed') return showError(t('errors.unconfirmed'));
-    if (result.status === 'failed') return showError(t(`errors.device.${result.errorKind}`));
+    if (result.status !== 'mismatch') return showError(describeWriteFailure(result, t));
     showError(t('status.reset.mismatch', { count: result.actual }));
   }
 

@@ -3,6 +3,7 @@ import type { Device } from '../../domain/device';
 import { hasCapability } from '../../domain/firmware';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { describeWriteFailure } from '../../locales/errorMessages';
 import {
   type SetTimeResult,
   setTimeFromPhone,
@@ -19,8 +20,9 @@ export function useSetTimeAction(device: Device): AppButtonProps | null {
   const { formatLocalTime } = useStatusFormatters();
 
   function reportResult(result: SetTimeResult) {
-    if (result.status === 'failed') return showError(t(`errors.device.${result.errorKind}`));
-    if (result.status === 'unconfirmed') return showError(t('errors.unconfirmed'));
+    if (result.status === 'failed' || result.status === 'unconfirmed') {
+      return showError(describeWriteFailure(result, t));
+    }
     if (result.status !== 'mismatch') return showSuccess(t(`status.setTime.${result.status}`));
     if (result.actualLocalMs === null) return showError(t('status.setTime.stillNoTime'));
     showError(

@@ -74,6 +74,7 @@ export function UploadFlow({ draft, device, selectedSlot, onClose }: UploadFlowP
       draft={draft}
       device={device}
       slot={slot}
+      linkedSlot={linkedSlot}
       onSlotChange={setSlot}
       onUpload={startRun}
       onClose={onClose}

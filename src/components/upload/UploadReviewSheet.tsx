@@ -20,13 +20,15 @@ interface UploadReviewSheetProps {
   draft: CalendarDraft;
   device: Device;
   slot: number;
+  /** The draft's target slot on this device, if it has one. */
+  linkedSlot: number | null;
   onSlotChange: (slot: number) => void;
   onUpload: () => void;
   onClose: () => void;
 }
 
 export function UploadReviewSheet(props: UploadReviewSheetProps) {
-  const { draft, device, slot, onSlotChange, onUpload, onClose } = props;
+  const { draft, device, slot, linkedSlot, onSlotChange, onUpload, onClose } = props;
   const { t } = useTranslation();
   const { getLabel } = useOutputs(device);
   const deviceName = useDeviceName(device);
@@ -43,7 +45,6 @@ export function UploadReviewSheet(props: UploadReviewSheetProps) {
   const diff = slotEvents && diffEvents(slotEvents, draft.events);
   const unchangedText =
     diff?.unchangedCount && t('upload.review.unchanged', { count: diff.unchangedCount });
-  const linkedSlot = draft.deviceId === device.id ? draft.targetSlot : null;
 
   return (
     <BottomSheet

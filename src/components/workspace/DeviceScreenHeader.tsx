@@ -2,7 +2,7 @@ import type { Device } from '../../domain/device';
 import { ScreenHeader, type ScreenHeaderProps } from '../common/ScreenHeader';
 import { ConnectionBanner } from './ConnectionBanner';
 
-/** The header of a pushed screen that cannot work without a connection to `device`. */
+/** The header of a pushed screen that sends to or reads from `device`. */
 export function DeviceScreenHeader({
   device,
   ...headerProps

@@ -10,6 +10,7 @@ export const common = {
   duplicate: 'Duplicate',
   edit: 'Edit',
   loading: 'Loading',
+  notNow: 'Not now',
   progress: 'Progress',
   refresh: 'Refresh',
   rename: 'Rename',

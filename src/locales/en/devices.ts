@@ -34,7 +34,6 @@ export const devices = {
     title: 'Allow Kurant to find devices',
     message:
       'Android shows Wi-Fi networks only to apps with access to precise location and nearby devices. Kurant never reads your position.',
-    decline: 'Not now',
   },
   forget: {
     action: 'Forget password',

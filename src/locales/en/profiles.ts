@@ -39,7 +39,6 @@ export const profiles = {
   saved: 'Profile saved on this phone',
   sent: 'Profile sent and verified',
   discarded: 'Your edit was discarded',
-  notNow: 'Not now',
   keepDeviceVersion: "Keep the device's version",
   comparison: { phone: 'On this phone', device: 'On the device', none: 'Not stored' },
   conflict: {

@@ -13,6 +13,7 @@ export const common: PolishTranslation<typeof english> = {
   duplicate: 'Powiel',
   edit: 'Edytuj',
   loading: 'Wczytywanie',
+  notNow: 'Nie teraz',
   progress: 'Postęp',
   refresh: 'Odśwież',
   rename: 'Zmień nazwę',

@@ -39,7 +39,6 @@ export const devices: PolishTranslation<typeof english> = {
     title: 'Pozwól wyszukiwać urządzenia',
     message:
       'Android pokazuje sieci Wi-Fi tylko aplikacjom z dostępem do dokładnej lokalizacji i urządzeń w pobliżu. Kurant nigdy nie sprawdza Twojego położenia.',
-    decline: 'Nie teraz',
   },
   forget: {
     action: 'Zapomnij hasło',

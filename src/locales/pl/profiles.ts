@@ -42,7 +42,6 @@ export const profiles: PolishTranslation<typeof english> = {
   saved: 'Profil zapisany w telefonie',
   sent: 'Profil wysłany i sprawdzony',
   discarded: 'Odrzucono Twoją zmianę',
-  notNow: 'Nie teraz',
   keepDeviceVersion: 'Zostaw wersję z urządzenia',
   comparison: { phone: 'W telefonie', device: 'W urządzeniu', none: 'Nie zapisano' },
   conflict: {
