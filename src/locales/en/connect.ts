@@ -56,7 +56,7 @@ export const connect = {
   },
   otherDevice: {
     message:
-      "Its serial number isn't the one you chose. The unit may have been replaced, or two may share a network name.",
+      "Its serial number isn't the one you chose. The device may have been replaced, or two may share a network name.",
     expected: 'You chose',
     actual: 'Answered',
     open: 'Open this device',

@@ -16,9 +16,9 @@ export const restore = {
     blocked: "This device can't take",
     confirm_one: 'Restore {{count}} part',
     confirm_other: 'Restore {{count}} parts',
-    noSelection: 'Nothing is ticked.',
+    noSelection: 'Nothing is selected.',
     fromDrafts: 'The calendars in this backup were chosen from drafts, not read from a device.',
-    dialHint: 'Tick only if this unit drives the same dial.',
+    dialHint: 'Select only if this device drives the same dial.',
   },
   effects: {
     new: 'Replaces nothing',

@@ -16,7 +16,7 @@ export const slots = {
     message:
       "Its events are kept as a draft first. The device won't switch back by itself: upload the draft when you want them to run again.",
     unreadableMessage:
-      "This device can't hand over its events, so they will be lost unless you already have them in a draft. It won't switch back by itself.",
+      "This device can't show its events, so they will be lost unless you already have them in a draft. It won't switch back by itself.",
     confirm: 'Clear',
     done: 'Calendar {{slot}} cleared',
     failed: "Calendar {{slot}} wasn't cleared and still runs. Try again.",

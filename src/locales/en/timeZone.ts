@@ -42,6 +42,6 @@ export const timeZone = {
     month: 'Month',
     timeHint: 'Local time just before the change.',
     timeError: 'Enter a time such as 02:00, or 26:00 for 02:00 the next day.',
-    sameDayError: 'Choose another day than the start.',
+    sameDayError: 'Choose a different day from the start.',
   },
 };

@@ -8,5 +8,5 @@ export const commandLog: PolishTranslation<typeof english> = {
     title: 'Brak poleceń',
     message: 'Tu pojawi się 100 ostatnich poleceń wysłanych do urządzenia, bez haseł.',
   },
-  results: { ok: 'OK', error: 'Błąd', timeout: 'Brak odp.' },
+  results: { ok: 'OK', error: 'Błąd', timeout: 'Brak odpowiedzi' },
 };

@@ -42,6 +42,6 @@ export const common: PolishTranslation<typeof english> = {
     running: 'W toku',
     done: 'Gotowe',
     skipped: 'Pominięto',
-    failed: 'Niepowodzenie',
+    failed: 'Błąd',
   },
 };

@@ -21,7 +21,7 @@ export const configuration: PolishTranslation<typeof english> = {
   },
   dial: {
     title: 'Tarcza pokazuje…',
-    description: 'Oblicz korektę ze wskazówek',
+    description: 'Oblicz korektę z położenia wskazówek',
     needsTime: 'Wymaga czasu sterownika',
     instruction: 'Ustaw godzinę, którą widać teraz na tarczy.',
     label: 'Tarcza',
@@ -29,7 +29,7 @@ export const configuration: PolishTranslation<typeof english> = {
     inputs: 'Sterownik {{time}} · zapisana korekta {{shift}}',
     submit: 'Użyj korekty',
   },
-  catchUp: 'Po zapisie wskazówki dojdą w kilka minut.',
+  catchUp: 'Po zapisaniu wskazówki ustawią się w ciągu kilku minut.',
   revert: 'Wycofaj',
   reverted: 'Wycofano zmiany',
   saved: 'Zapisano w urządzeniu',
@@ -38,7 +38,7 @@ export const configuration: PolishTranslation<typeof english> = {
     partlyFailed: 'Nie wszystko zapisano',
     unknown: 'Zapis niepotwierdzony',
     editsKept: 'Zmiany, których nie ma w urządzeniu, zostają tutaj. Możesz je zapisać ponownie.',
-    mismatch: 'Urządzenie zachowało inną wartość.\nWysłano: {{expected}}\nW urządzeniu: {{actual}}',
+    mismatch: 'Urządzenie zapisało inną wartość.\nWysłano: {{expected}}\nW urządzeniu: {{actual}}',
     close: 'Wróć do ustawień',
   },
   offline: {

@@ -11,7 +11,7 @@ export const connect: PolishTranslation<typeof english> = {
   identifying: 'Rozpoznawanie urządzenia',
   noInternetHint: 'Ta sieć nie ma Internetu. Jeśli telefon zapyta, utrzymaj połączenie.',
   localNetworkHint:
-    'Jeśli telefon zapyta, czy Kurant może znajdować urządzenia w sieci lokalnej, wybierz Pozwalaj.',
+    'Jeśli telefon zapyta, czy Kurant może znajdować urządzenia w sieci lokalnej, wybierz „Pozwalaj”.',
   manual: {
     title: 'Połączenie ręczne',
     passwordHint: 'Dla sieci otwartej zostaw puste.',
@@ -27,7 +27,7 @@ export const connect: PolishTranslation<typeof english> = {
       message: 'Hasło fabryczne jest zwykle na tabliczce urządzenia lub w instrukcji.',
     },
     failed: {
-      title: 'Nie udało się połączyć z {{ssid}}',
+      title: 'Nie udało się połączyć z siecią {{ssid}}',
       message: 'Sprawdź hasło oraz to, czy urządzenie jest włączone i w zasięgu.',
     },
     savedHint: 'Zostaw puste, aby ponownie użyć zapisanego hasła.',
@@ -49,7 +49,7 @@ export const connect: PolishTranslation<typeof english> = {
     chooseStep: 'Wybierz sieć {{ssid}} i wpisz jej hasło',
     choosePrefixStep: 'Wybierz sieć o nazwie zaczynającej się od {{prefixes}}',
     returnStep: 'Wróć do Kuranta',
-    open: 'Ustawienia',
+    open: 'Otwórz ustawienia',
     joined: 'Już połączono',
   },
   openSettings: {
@@ -62,7 +62,7 @@ export const connect: PolishTranslation<typeof english> = {
       'Ma inny numer seryjny niż wybrane. Urządzenie mogło zostać wymienione albo dwa mają tę samą nazwę sieci.',
     expected: 'Wybrane',
     actual: 'Odpowiedziało',
-    open: 'Otwórz je',
+    open: 'Otwórz to urządzenie',
   },
   failures: {
     notFound: {
@@ -101,12 +101,12 @@ export const connect: PolishTranslation<typeof english> = {
     permissionDenied: {
       title: 'Potrzebny dostęp do lokalizacji',
       message:
-        'Bez tego uprawnienia Android nie pozwala aplikacji wyszukiwać sieci Wi-Fi ani się z nimi łączyć. Kurant nie sprawdza Twojego położenia. Zezwól albo wybierz sieć w ustawieniach telefonu.',
+        'Bez tego uprawnienia Android nie pozwala aplikacji wyszukiwać sieci Wi-Fi ani się z nimi łączyć. Kurant nigdy nie sprawdza Twojego położenia. Zezwól albo wybierz sieć w ustawieniach telefonu.',
     },
     permissionBlocked: {
       title: 'Dostęp do lokalizacji jest zablokowany',
       message:
-        'Android nie zapyta ponownie. Aby wyszukiwać urządzenia i łączyć się z nimi, zezwól na Lokalizację w uprawnieniach aplikacji.',
+        'Android nie zapyta ponownie. Aby wyszukiwać urządzenia i łączyć się z nimi, zezwól na dostęp do lokalizacji w uprawnieniach aplikacji.',
     },
     approximateLocation: {
       title: 'Potrzebna dokładna lokalizacja',

@@ -23,7 +23,7 @@ export const devices: PolishTranslation<typeof english> = {
   sharedSsid_one: 'Tej nazwy używa {{count}} urządzenie.',
   sharedSsid_few: 'Tej nazwy używają {{count}} urządzenia. Stań przy właściwym.',
   sharedSsid_many: 'Tej nazwy używa {{count}} urządzeń. Stań przy właściwym.',
-  sharedSsid_other: 'Tej nazwy używa {{count}} urządzeń. Stań przy właściwym.',
+  sharedSsid_other: 'Tej nazwy używa {{count}} urządzenia. Stań przy właściwym.',
   prefixSeparator: ' lub ',
   noScan:
     'Ten telefon nie pozwala aplikacjom wyszukiwać sieci, więc poszukaj w ustawieniach Wi-Fi nazwy zaczynającej się od {{prefixes}}.',
@@ -33,7 +33,7 @@ export const devices: PolishTranslation<typeof english> = {
       'Kurant szuka sieci o nazwach zaczynających się od {{prefixes}}. Sprawdź zasilanie urządzenia, podejdź bliżej i wyszukaj ponownie.',
   },
   cachedScan:
-    'Telefon ogranicza częstość wyszukiwania, więc to jego ostatnie wyniki. Wyszukaj ponownie za dwie minuty.',
+    'Telefon ogranicza częstotliwość wyszukiwania, więc to jego ostatnie wyniki. Wyszukaj ponownie za dwie minuty.',
   scanFailed: 'Telefon nie mógł wyszukać sieci. Spróbuj ponownie lub połącz się ręcznie.',
   permission: {
     title: 'Pozwól wyszukiwać urządzenia',
@@ -46,19 +46,19 @@ export const devices: PolishTranslation<typeof english> = {
     warning:
       'Urządzenie nigdy nie ujawnia swojego hasła. Upewnij się, że masz je zanotowane, bo bez niego już się nie połączysz.',
     confirm: 'Zapomnij',
-    done: 'Hasło usunięte z telefonu',
+    done: 'Usunięto hasło z telefonu',
   },
   delete: {
     title: 'Usunąć urządzenie {{name}}?',
     message:
       'Jego hasło, profile i dziennik poleceń znikną z telefonu. Szkice i kopie zostaną, a w samym urządzeniu nic się nie zmieni.',
-    done: 'Usunięto: {{name}}',
+    done: 'Usunięto „{{name}}”',
   },
   unreadable: {
-    title_one: 'Nie można odczytać {{count}} zapisu',
-    title_few: 'Nie można odczytać {{count}} zapisów',
-    title_many: 'Nie można odczytać {{count}} zapisów',
-    title_other: 'Nie można odczytać {{count}} zapisów',
+    title_one: 'Nie można odczytać {{count}} wpisu',
+    title_few: 'Nie można odczytać {{count}} wpisów',
+    title_many: 'Nie można odczytać {{count}} wpisów',
+    title_other: 'Nie można odczytać {{count}} wpisu',
     message:
       'Dane są uszkodzone albo pochodzą z nowszej wersji Kuranta. Pozostały nienaruszone, więc aktualizacja aplikacji może je przywrócić.',
     action: 'Usuń nieczytelne dane',

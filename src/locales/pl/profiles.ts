@@ -6,7 +6,7 @@ export const profiles: PolishTranslation<typeof english> = {
   add: 'Dodaj profil',
   full: 'Urządzenie nie pomieści więcej profili. Usuń jeden, aby dodać nowy.',
   empty: {
-    title: 'Nie ma jeszcze profili',
+    title: 'Brak profili',
     message:
       'Profil określa, co robi przycisk lub czujnik podłączony do wejścia, np. włącza dzwonek.',
   },
@@ -39,22 +39,21 @@ export const profiles: PolishTranslation<typeof english> = {
     durationSec: 'Aby wysłać, ustaw czas trwania.',
   },
   saveLocally: 'Zapisz lokalnie',
-  saved: 'Profil zapisany w telefonie',
-  sent: 'Profil wysłany i sprawdzony',
+  saved: 'Zapisano profil w telefonie',
+  sent: 'Wysłano i sprawdzono profil',
   discarded: 'Odrzucono Twoją zmianę',
   keepDeviceVersion: 'Zostaw wersję z urządzenia',
   comparison: { phone: 'W telefonie', device: 'W urządzeniu', none: 'Nie zapisano' },
   conflict: {
-    title: 'Nadpisać profil {{index}}?',
-    message:
-      'Pod tym numerem urządzenie ma teraz coś innego. Wysłanie profilu „{{name}}” to nadpisze.',
-    action: 'Nadpisz',
+    title: 'Zastąpić profil {{index}}?',
+    message: 'Pod tym numerem urządzenie ma teraz inny profil. Zastąpi go „{{name}}”.',
+    action: 'Zastąp',
   },
   mismatch: {
     title: 'Profil {{index}} się nie zgadza',
     message:
-      'Urządzenie przyjęło profil „{{name}}”, ale zapisało co innego. Twoja zmiana została w telefonie.',
-    action: 'Wyślij znów',
+      'Urządzenie przyjęło profil „{{name}}”, ale zapisało inne wartości. Twoja zmiana pozostaje w telefonie.',
+    action: 'Wyślij ponownie',
   },
   failures: {
     superseded: 'Nie usunięto: w międzyczasie profil został zmieniony.',
@@ -65,7 +64,7 @@ export const profiles: PolishTranslation<typeof english> = {
     mismatch: 'Urządzenie zapisało inne wartości. Wyślij profil ponownie, aby je porównać.',
   },
   sendAll: {
-    action: 'Wyślij ({{total}})',
+    action: 'Wyślij wszystkie ({{total}})',
     question_one: 'Wysłać {{count}} profil?',
     question_few: 'Wysłać {{count}} profile?',
     question_many: 'Wysłać {{count}} profili?',
@@ -78,7 +77,7 @@ export const profiles: PolishTranslation<typeof english> = {
     done_few: 'Wysłano i sprawdzono {{count}} profile',
     done_many: 'Wysłano i sprawdzono {{count}} profili',
     done_other: 'Wysłano i sprawdzono {{count}} profilu',
-    partial: 'Potwierdzono {{sentCount}} z {{totalCount}}. Zmiany są zachowane.',
+    partial: 'Wysłano i sprawdzono {{sentCount}} z {{totalCount}}. Zmiany są zachowane.',
   },
   deletion: {
     action: 'Usuń profil',

@@ -8,7 +8,7 @@ export const remote: PolishTranslation<typeof english> = {
   pulseDuration: 'Czas impulsu',
   pulseSummary: 'Impuls: {{duration}}',
   sending: 'Wysyłanie',
-  commands: { on: 'Włącz', off: 'Wyłącz', pulse: 'Impuls', play: 'Graj', stop: 'Stop' },
+  commands: { on: 'Włącz', off: 'Wyłącz', pulse: 'Impuls', play: 'Odtwórz', stop: 'Stop' },
   sent: {
     on: 'Włączono: {{name}}',
     off: 'Wyłączono: {{name}}',
@@ -35,7 +35,7 @@ export const remote: PolishTranslation<typeof english> = {
     value: '{{level}} z {{maxLevel}}',
     unknown: 'Nieznana',
     read: 'Odczytaj głośność',
-    reading: 'Odczyt głośności…',
+    reading: 'Odczytywanie głośności…',
     saved: 'Ustawiono głośność {{level}}',
     mismatch: 'Wysłano głośność {{expected}}, ale urządzenie ma {{actual}}.',
   },

@@ -3,7 +3,7 @@ import type { PolishTranslation } from '../types';
 
 export const restore: PolishTranslation<typeof english> = {
   title: 'Przywróć',
-  hint: 'Ustaw to urządzenie z kopii',
+  hint: 'Skonfiguruj to urządzenie z kopii',
   retry: 'Ponów',
   profile: 'Profil {{index}}',
   profileRemoval: 'Usuń profil {{index}}',
@@ -16,14 +16,14 @@ export const restore: PolishTranslation<typeof english> = {
     target: 'Do: {{name}} · {{serialNumber}}',
     writes: 'Z kopii',
     removals: 'Tylko w urządzeniu',
-    blocked: 'Tego urządzenie nie przyjmie',
+    blocked: 'Urządzenie tego nie przyjmie',
     confirm_one: 'Przywróć {{count}} element',
     confirm_few: 'Przywróć {{count}} elementy',
     confirm_many: 'Przywróć {{count}} elementów',
-    confirm_other: 'Przywróć {{count}} elementów',
+    confirm_other: 'Przywróć {{count}} elementu',
     noSelection: 'Nic nie zaznaczono.',
     fromDrafts: 'Kalendarze w tej kopii wybrano ze szkiców, a nie odczytano z urządzenia.',
-    dialHint: 'Zaznacz tylko wtedy, gdy napędza tę samą tarczę.',
+    dialHint: 'Zaznacz tylko wtedy, gdy urządzenie napędza tę samą tarczę.',
   },
   effects: {
     new: 'Niczego nie zastępuje',
@@ -61,7 +61,7 @@ export const restore: PolishTranslation<typeof english> = {
     invalidResponse: 'Nieczytelna odpowiedź, więc wynik nie jest znany.',
     conflict: 'Odpowiedziało inne urządzenie.',
     notSent: 'Nie wysłano: brak połączenia.',
-    mismatch: 'Urządzenie zapisało coś innego.',
+    mismatch: 'Urządzenie zapisało inne wartości.',
     unconfirmed: 'Wysłano, ale wynik nie jest znany.',
     cancelled: 'Anulowano przed zapisem.',
     storage: 'Nie udało się zapisać w telefonie.',
@@ -75,7 +75,7 @@ export const restore: PolishTranslation<typeof english> = {
     sent: {
       title: 'Wysłano ustawienia z kopii',
       message:
-        'Urządzenie przyjęło wszystko, co wysłano. Elementów oznaczonych „Wysłano” nie pozwala sprawdzić.',
+        'Urządzenie przyjęło wszystko, co wysłano. Elementów oznaczonych „Wysłano” nie da się z niego odczytać.',
     },
     failed: {
       title: 'Przywracanie niedokończone',
@@ -83,9 +83,9 @@ export const restore: PolishTranslation<typeof english> = {
     },
   },
   record: {
-    share: 'Protokół',
+    share: 'Udostępnij protokół',
     title: 'Protokół przekazania',
     facts:
-      'Urządzenie: {{name}} ({{model}})\nNumer seryjny: {{serialNumber}}\nOprogramowanie: {{firmware}}\nData: {{date}}\nKopia: {{backupName}}',
+      'Urządzenie: {{name}} ({{model}})\nNumer seryjny: {{serialNumber}}\nWersja oprogramowania: {{firmware}}\nData: {{date}}\nKopia: {{backupName}}',
   },
 };

@@ -25,7 +25,7 @@ export const settings: PolishTranslation<typeof english> = {
     message:
       'Urządzenie nigdy nie ujawnia swojego hasła. Upewnij się, że masz wszystkie zanotowane, bo bez nich już się nie połączysz.',
     confirm: 'Zapomnij',
-    done: 'Wszystkie hasła usunięte z telefonu',
+    done: 'Usunięto wszystkie hasła z telefonu',
   },
   deleteData: {
     title: 'Usuń wszystkie dane',
@@ -33,7 +33,7 @@ export const settings: PolishTranslation<typeof english> = {
     message:
       'Wszystkie urządzenia, profile, szkice, kopie i hasła znikną z telefonu bezpowrotnie. W samych urządzeniach nic się nie zmieni.\n\nUrządzenie nigdy nie ujawnia hasła, więc upewnij się, że masz wszystkie zanotowane.',
     confirm: 'Usuń wszystko',
-    done: 'Wszystkie dane usunięte',
+    done: 'Usunięto wszystkie dane',
   },
   about: 'O aplikacji',
   language: 'Język',

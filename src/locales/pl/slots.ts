@@ -4,7 +4,7 @@ import type { PolishTranslation } from '../types';
 export const slots: PolishTranslation<typeof english> = {
   label: 'Kalendarz w urządzeniu',
   emptyOption: 'pusty',
-  usage: 'Zdarzenia: {{eventCount}} / {{limit}}',
+  usage: 'Zdarzenia: {{eventCount}} z {{limit}}',
   reading: 'Odczytywanie…',
   clearing: 'Czyszczenie…',
   unknown: 'Przeciągnij w dół, aby odczytać zawartość.',

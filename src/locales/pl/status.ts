@@ -23,7 +23,7 @@ export const status: PolishTranslation<typeof english> = {
     eventsOffset: 'Zdarzenia działają według czasu urządzenia.',
   },
   advice: {
-    setTime: 'Jeśli telefon ma dobrą godzinę, ustaw czas z telefonu.',
+    setTime: 'Jeśli telefon pokazuje właściwą godzinę, ustaw czas według niego.',
     waitForGps:
       'Czas pochodzi z GPS. Sprawdź, czy nic nie zasłania antenie nieba, i odśwież za kilka minut.',
     checkZone:
@@ -38,7 +38,7 @@ export const status: PolishTranslation<typeof english> = {
       'Urządzenie od razu przejdzie na nowy czas, we własnej strefie. Zdarzenie przypadające na tę porę może zostać pominięte lub powtórzone.',
     confirm: 'Ustaw czas',
     verified: 'Ustawiono czas z telefonu',
-    sent: 'Wysłano czas. To urządzenie nie pozwala go potwierdzić.',
+    sent: 'Wysłano czas. To urządzenie nie pozwala go sprawdzić.',
     stillNoTime: 'Urządzenie przyjęło polecenie, ale nadal nie zna czasu.',
     mismatch: 'Urządzenie przyjęło czas, ale pokazuje {{actual}} zamiast {{expected}}.',
   },

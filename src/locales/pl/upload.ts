@@ -18,13 +18,13 @@ export const upload: PolishTranslation<typeof english> = {
     invalidTitle_one: 'Najpierw popraw {{count}} zdarzenie',
     invalidTitle_few: 'Najpierw popraw {{count}} zdarzenia',
     invalidTitle_many: 'Najpierw popraw {{count}} zdarzeń',
-    invalidTitle_other: 'Najpierw popraw {{count}} zdarzeń',
+    invalidTitle_other: 'Najpierw popraw {{count}} zdarzenia',
     subtitle: 'Nic nie wysłano do urządzenia {{name}}.',
     limit: 'Jest {{eventCount}}, a limit to {{limit}}',
     limitHint_one: 'Usuń {{count}} zdarzenie i wgraj ponownie.',
     limitHint_few: 'Usuń {{count}} zdarzenia i wgraj ponownie.',
     limitHint_many: 'Usuń {{count}} zdarzeń i wgraj ponownie.',
-    limitHint_other: 'Usuń {{count}} zdarzeń i wgraj ponownie.',
+    limitHint_other: 'Usuń {{count}} zdarzenia i wgraj ponownie.',
   },
   review: {
     title: 'Zastąpić kalendarz {{slot}}?',
@@ -32,16 +32,17 @@ export const upload: PolishTranslation<typeof english> = {
     confirm_one: 'Wgraj {{count}} zdarzenie',
     confirm_few: 'Wgraj {{count}} zdarzenia',
     confirm_many: 'Wgraj {{count}} zdarzeń',
-    confirm_other: 'Wgraj {{count}} zdarzeń',
+    confirm_other: 'Wgraj {{count}} zdarzenia',
     unchanged_one: '{{count}} zdarzenie bez zmian',
     unchanged_few: '{{count}} zdarzenia bez zmian',
     unchanged_many: '{{count}} zdarzeń bez zmian',
-    unchanged_other: '{{count}} zdarzeń bez zmian',
+    unchanged_other: '{{count}} zdarzenia bez zmian',
     comparing: 'Porównywanie z urządzeniem',
     otherSlot: 'Ten szkic był dotąd przypisany do kalendarza {{slot}}.',
     unreadable:
       'To urządzenie nie pokazuje zawartości kalendarza. Wszystkie jego zdarzenia zostaną zastąpione.',
-    sharedOutputs: 'Kalendarz {{slot}} też steruje: {{outputs}}. Oba będą działać jednocześnie.',
+    sharedOutputs:
+      'Kalendarz {{slot}} steruje tymi samymi wyjściami: {{outputs}}. Oba będą działać jednocześnie.',
   },
   diff: {
     added: 'Dodane',
@@ -66,12 +67,12 @@ export const upload: PolishTranslation<typeof english> = {
       message: 'Odczytany kalendarz {{slot}} zgadza się ze szkicem: {{events}}.',
     },
     sent: {
-      title: 'Kalendarz wysłany',
+      title: 'Wysłano kalendarz',
       message:
         'Urządzenie przyjęło {{events}} do kalendarza {{slot}}. Nie pozwala ich odczytać w celu sprawdzenia.',
     },
     cancelled: {
-      title: 'Wgrywanie anulowane',
+      title: 'Anulowano wgrywanie',
       message: 'Kalendarz {{slot}} ma nadal poprzednie zdarzenia.',
     },
     unconfirmed: {
@@ -90,7 +91,7 @@ export const upload: PolishTranslation<typeof english> = {
         'Szkic i kalendarz w urządzeniu pozostały bez zmian. Kolejna próba wyśle wszystko od nowa.',
     },
     failed: {
-      title: 'Kalendarz nie został zapisany',
+      title: 'Nie zapisano kalendarza',
       message: 'Kalendarz {{slot}} ma nadal poprzednie zdarzenia, a szkic pozostał bez zmian.',
     },
   },

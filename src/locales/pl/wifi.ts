@@ -26,7 +26,7 @@ export const wifi: PolishTranslation<typeof english> = {
       title: 'Zostawić sieć bez hasła?',
       message:
         'Każdy w zasięgu sieci {{ssid}} będzie mógł sterować wyjściami i zmieniać ustawienia.',
-      action: 'Bez hasła',
+      action: 'Zostaw bez hasła',
     },
   },
   sent: {
@@ -36,6 +36,6 @@ export const wifi: PolishTranslation<typeof english> = {
   unconfirmed: {
     title: 'Wysłano, ale bez potwierdzenia',
     message:
-      'Połączenie zerwało się przed odpowiedzią, co się często zdarza. Kurant spróbuje najpierw sieci {{ssid}} z nowym hasłem, a potem starych ustawień.',
+      'Połączenie zostało zerwane przed odpowiedzią, co się często zdarza. Kurant spróbuje najpierw sieci {{ssid}} z nowym hasłem, a potem starych ustawień.',
   },
 };

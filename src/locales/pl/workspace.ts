@@ -4,7 +4,7 @@ import type { PolishTranslation } from '../types';
 export const workspace: PolishTranslation<typeof english> = {
   subtitle: '{{model}} · wersja {{firmware}}',
   disconnect: 'Rozłącz',
-  reconnect: 'Połącz znów',
+  reconnect: 'Połącz ponownie',
   sendToDevice: 'Wyślij',
   connectToSend: 'Aby wysłać, połącz się z urządzeniem.',
   needsConnection: 'Wymaga połączenia',
@@ -18,7 +18,7 @@ export const workspace: PolishTranslation<typeof english> = {
   },
   banner: {
     idle: 'Bez połączenia zmiany zostają w telefonie.',
-    lost: 'Połączenie zerwane. Trwa próba…',
+    lost: 'Połączenie zerwane. Ponowne łączenie…',
     failed: 'Urządzenie nie odpowiada. Zmiany są zachowane.',
   },
   tabs: {
