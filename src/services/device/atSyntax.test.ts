@@ -22,7 +22,7 @@ it.each([
 it('parses any formatted fields back', () => {
   const characterArbitrary = fc.oneof(
     fc.constantFrom('\\', '"', ',', ' ', '\u2028'),
-    fc.string({ unit: 'grapheme', maxLength: 1 }),
+    fc.string({ unit: 'binary', maxLength: 1 }).filter((character) => !/[\r\n]/.test(character)),
   );
   const fieldsArbitrary = fc.array(fc.oneof(fc.integer(), fc.string({ unit: characterArbitrary })));
   const property = fc.property(fieldsArbitrary, (fields) => {

@@ -1,5 +1,6 @@
 import { fillStorage, listSentLines } from '../../../../test/support/environment';
 import { startConnectedRuntime, waitForWrites } from '../../../../test/support/runtime';
+import { skipTimeouts } from '../../../../test/support/timers';
 import { deleteDevice } from '../deleteDevice';
 import { saveProfile } from './localEdits';
 import { refreshProfiles } from './refreshProfiles';
@@ -47,6 +48,7 @@ it.each([
   const { runtime, client, simulator, target, saveFields, readStoredProfile } =
     await startWithProfiles();
   await saveFields(EDITED);
+  skipTimeouts(simulator);
   simulator.setFault({ kind, linePrefix: 'AT+PROFILE=' });
 
   expect(await sendProfile(runtime, client, target)).toEqual(expected);
