@@ -3,7 +3,7 @@ export const FAULT_KINDS = [
   'silence',
   /** Answers ERROR. */
   'error',
-  /** Drops every connection and leaves the air until the power is restored. */
+  /** Drops every connection and hides its network until the power is restored. */
   'powerCut',
   /** Answers OK without storing anything. */
   'notStored',

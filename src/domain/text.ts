@@ -12,7 +12,7 @@ export function findNonAsciiCharacter(text: string): string | null {
   return /[^\x20-\x7E]/u.exec(text)?.[0] ?? null;
 }
 
-/** Returns `title`, with the lowest number that sets it apart from `existingTitles` if needed. */
+/** Returns `title`, with the lowest number that makes it unique in `existingTitles` if needed. */
 export function createUniqueTitle(title: string, existingTitles: string[]): string {
   let uniqueTitle = title;
   for (let suffix = 2; existingTitles.includes(uniqueTitle); suffix += 1) {

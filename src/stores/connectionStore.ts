@@ -49,17 +49,22 @@ interface ConnectionStoreState {
   dispatchEvent: (event: ConnectionEvent, changes?: Partial<ConnectionStoreState>) => void;
 }
 
+/** Reset when a connection ends. `target` and `factoryPassword` outlive it. */
+export const IDLE_CONNECTION_FIELDS = {
+  failureDetail: null,
+  method: null,
+  prompt: null,
+  deviceId: null,
+  client: null,
+  verifiedPassword: null,
+  abortController: null,
+} satisfies Partial<ConnectionStoreState>;
+
 export function createConnectionStore() {
   return createStore<ConnectionStoreState>((set, get) => ({
     state: { status: 'idle' },
-    failureDetail: null,
+    ...IDLE_CONNECTION_FIELDS,
     target: null,
-    method: null,
-    prompt: null,
-    deviceId: null,
-    client: null,
-    verifiedPassword: null,
-    abortController: null,
     factoryPassword: null,
     dispatchEvent: (event, changes) =>
       set({ ...changes, state: getNextConnectionState(get().state, event) }),

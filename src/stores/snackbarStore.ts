@@ -8,7 +8,7 @@ interface SnackbarMessage {
 
 interface SnackbarState {
   message: SnackbarMessage | null;
-  /** Rises with each message, so that a repeated text is shown afresh. */
+  /** Incremented for each message, so that a repeated text is shown again. */
   messageCount: number;
   showMessage: (message: SnackbarMessage) => void;
   dismissMessage: (message: SnackbarMessage) => void;

@@ -13,9 +13,9 @@ const FAULTS = [
     kind,
     { kind, requestCount: 1, delayMs: kind === 'latency' ? 20 : 0 },
   ]),
-  // These also defeat the retry of a query and the automatic reconnect.
-  ['lasting silence', { kind: 'silence' }],
-  ['a lasting htmlPage', { kind: 'htmlPage' }],
+  // These also fail the retry of a query and the automatic reconnect.
+  ['persistent silence', { kind: 'silence' }],
+  ['a persistent htmlPage', { kind: 'htmlPage' }],
 ];
 
 /** The request before the last is included because it is the commit of a verified upload. */

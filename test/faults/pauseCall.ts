@@ -1,5 +1,5 @@
 /**
- * Holds the next call of `service[methodName]` whose first argument starts with `keyPrefix`.
+ * Pauses the next call of `service[methodName]` whose first argument starts with `keyPrefix`.
  * Resolves, once that call is made, with the function that lets it run.
  */
 export function pauseNextCall(service, methodName, keyPrefix = '') {

@@ -36,7 +36,7 @@ describe('full storage', () => {
       'setting',
       ({ stores }) => stores.settings.getState().updateSettings(() => ({ ssidPrefixes: [] })),
     ],
-  ])('fails the save of a %s until there is room', async (_title, saveRecord) => {
+  ])('fails the save of a %s until space is freed', async (_title, saveRecord) => {
     const { runtime, services } = await startFromFixture();
     const setItem = fillStorage(services);
 

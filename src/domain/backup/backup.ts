@@ -42,7 +42,7 @@ export type BackupContent = v.InferOutput<typeof backupContentSchema>;
 export const backupSchema = v.object({ id: v.string(), ...backupContentSchema.entries });
 export type Backup = v.InferOutput<typeof backupSchema>;
 
-/** What a device holds, as far as its firmware can tell. */
+/** What a device holds, limited to what its firmware reports. */
 export interface DeviceSnapshot extends Pick<BackupContent, 'profiles' | 'timeZone' | 'clock'> {
   /** Empty for firmware without `calendarRead`. */
   eventsBySlot: ReadonlyMap<number, EventFields[]>;

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import * as v from 'valibot';
 import { isValidIsoDate } from '../date';
 import { outputActionSchema } from '../outputAction';
@@ -67,12 +68,12 @@ export function getEventKey(event: EventFields): string {
   return [getDateRuleKey(event), startTime, durationSec, action, output, name].join('\n');
 }
 
+/** Returns a string that is equal for two events that differ at most in name. */
+export function getEventKeyWithoutName(event: EventFields): string {
+  return getEventKey({ ...event, name: '' });
+}
+
 /** Compares by content, ignoring order and local identifiers. */
 export function areEventListsEqual(first: EventFields[], second: EventFields[]): boolean {
-  if (first.length !== second.length) return false;
-  const secondKeys = second.map(getEventKey).sort();
-  return first
-    .map(getEventKey)
-    .sort()
-    .every((key, index) => key === secondKeys[index]);
+  return isEqual(first.map(getEventKey).sort(), second.map(getEventKey).sort());
 }

@@ -66,7 +66,7 @@ function wrapIntoWeek<Event>(interval: Interval<Event>): Interval<Event>[] {
 
 /**
  * Finds the events that drive one output at the same time. Events that only touch do not. Where a
- * dated event meets a weekly one, only the dated event is reported: the other is fine on most days.
+ * dated event overlaps a weekly one, only the dated event is reported, since the overlap occurs once.
  */
 export function findOverlappingEvents<Event extends EventFields>(
   events: Event[],

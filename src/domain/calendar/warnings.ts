@@ -1,12 +1,12 @@
 import type { DeviceOptions } from '../firmware';
 import { groupByKey } from '../groupByKey';
-import { type EventFields, getEventKey } from './event';
+import { type EventFields, getEventKeyWithoutName } from './event';
 import { formatLocalDateTime } from './occurrences';
 import { findOverlappingEvents } from './overlaps';
 
 export type EventWarning = 'past' | 'duplicate' | 'overlap';
 
-/** Maps each event that deserves a look to its main warning. A warning never blocks an upload. */
+/** Maps events to one warning each: `past` overrides `duplicate`, which overrides `overlap`. */
 export function findEventWarnings<Event extends EventFields>(
   events: Event[],
   options: DeviceOptions,
@@ -15,9 +15,7 @@ export function findEventWarnings<Event extends EventFields>(
   const nowText = formatLocalDateTime(now);
   const isPast = ({ date, startTime }: Event) => date !== null && `${date}T${startTime}` < nowText;
   const futureEvents = events.filter((event) => !isPast(event));
-  const duplicates = [
-    ...groupByKey(futureEvents, (event) => getEventKey({ ...event, name: '' })).values(),
-  ]
+  const duplicates = [...groupByKey(futureEvents, getEventKeyWithoutName).values()]
     .filter((group) => group.length > 1)
     .flat();
 

@@ -35,7 +35,7 @@ export interface WeekLayout {
 }
 
 /** Limits `span` to one day and extends it to the minimum visible length. */
-function fitSpan({ output, startSec, endSec }: Span): Span {
+function clampSpan({ output, startSec, endSec }: Span): Span {
   return {
     output,
     startSec: Math.min(startSec, SECONDS_PER_DAY - MIN_BLOCK_SEC),
@@ -90,7 +90,7 @@ export function buildWeekLayout(
     const overnightSpans = previousSpans
       .filter(({ endSec }) => endSec > SECONDS_PER_DAY)
       .map(({ output, endSec }) => ({ output, startSec: 0, endSec: endSec - SECONDS_PER_DAY }));
-    const blocks = assignColumns([...overnightSpans, ...spans].map(fitSpan));
+    const blocks = assignColumns([...overnightSpans, ...spans].map(clampSpan));
     days.push({ date: addDays(monday, dayIndex), eventCount: spans.length, blocks });
     previousSpans = spans;
   }

@@ -12,7 +12,7 @@ it.each([
   ['2027-01-11T00:01:20', 90],
   ['2027-01-10T22:59:50', -3600],
   [null, null],
-])("puts the device time %p at %p seconds from the phone's", (deviceTime, expected) => {
+])('computes for the device time %p a difference of %p seconds', (deviceTime, expected) => {
   expect(getTimeDifferenceSec({ deviceTime, readAt })).toBe(expected);
 });
 

@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
-import { type EventFields, getEventKey } from '../calendar/event';
+import { getEventKeyWithoutName } from '../calendar/event';
 import { MONDAY_TO_FRIDAY } from '../date';
 import { DEFAULT_OPTIONS } from '../firmware';
 import { MAX_NAME_LENGTH } from '../name';
@@ -20,17 +20,17 @@ const EMPTY_RESULT = {
   mapping: {},
 };
 
-const getUnnamedKey = (event: EventFields) => getEventKey({ ...event, name: '' });
-
 function listEvents(rows: ParsedRow[], formatEndName = (name: string) => `${name} end`) {
-  const startKeys = new Set(rows.flatMap(({ event }) => (event ? getUnnamedKey(event) : [])));
+  const startKeys = new Set(
+    rows.flatMap(({ event }) => (event ? getEventKeyWithoutName(event) : [])),
+  );
   return rows.flatMap(({ event, endTime }) => {
     if (!event || !endTime) return event ?? [];
     const endName = formatEndName(event.name).trim();
     const name = endName.length <= MAX_NAME_LENGTH ? endName : event.name;
     const endEvent = { ...event, name, startTime: endTime };
     // With no break, the next period's event already rings at this one's end.
-    return startKeys.has(getUnnamedKey(endEvent)) ? event : [event, endEvent];
+    return startKeys.has(getEventKeyWithoutName(endEvent)) ? event : [event, endEvent];
   });
 }
 

@@ -26,7 +26,7 @@ it.each([
   [[], 1],
   [[1, 3], 2],
   [[1, 2, 3], undefined],
-])('finds the lowest free index beside %j', (indexes, expected) => {
+])('finds the lowest free index with %j in use', (indexes, expected) => {
   const profiles = indexes.map((index) => ({ ...GATE, index }));
   expect(findFreeIndex(profiles, 3)).toBe(expected);
 });

@@ -7,7 +7,7 @@ import {
   requireDeviceError,
 } from './DeviceError';
 
-// A heartbeat precedes ordinary requests so that none of them is sent over a dead link.
+// A heartbeat precedes ordinary requests so that none of them is sent over a lost link.
 const HEARTBEAT_PRIORITY = 1;
 const URGENT_PRIORITY = 2;
 

@@ -35,7 +35,7 @@ it('purges everything that an earlier install left', async () => {
   expect(values.size).toBe(0);
 });
 
-it('spares the passwords of saved devices in a purge', async () => {
+it('keeps the passwords of saved devices in a purge', async () => {
   const { passwords, values } = await storePasswords(['1', '2']);
 
   await passwords.deleteOrphanedPasswords(['2']);

@@ -1,7 +1,7 @@
 import { TimeoutError } from 'p-timeout';
 import type { WifiEntry } from 'react-native-wifi-reborn';
 import type { AccessPoint } from '../../domain/accessPoint';
-import { getErrorCode, limitCallTime } from './nativeCall';
+import { getErrorCode, applyTimeout } from './nativeCall';
 import type { ScanResult, WifiBlocker } from './types';
 
 const SCAN_TIMEOUT_MS = 12_000;
@@ -28,7 +28,7 @@ function convertEntry({ SSID, level, capabilities }: WifiEntry): AccessPoint {
 
 async function requestFreshEntries(wifiModule: AndroidScanModule): Promise<WifiEntry[] | null> {
   try {
-    const result = await limitCallTime(wifiModule.reScanAndLoadWifiList(), SCAN_TIMEOUT_MS);
+    const result = await applyTimeout(wifiModule.reScanAndLoadWifiList(), SCAN_TIMEOUT_MS);
     return Array.isArray(result) ? result : null;
   } catch (error) {
     if (error instanceof TimeoutError) return null;
@@ -40,7 +40,7 @@ async function requestFreshEntries(wifiModule: AndroidScanModule): Promise<WifiE
 export async function scanAccessPoints(wifiModule: AndroidScanModule): Promise<ScanResult> {
   try {
     const freshEntries = await requestFreshEntries(wifiModule);
-    const entries = freshEntries ?? (await limitCallTime(wifiModule.loadWifiList()));
+    const entries = freshEntries ?? (await applyTimeout(wifiModule.loadWifiList()));
     return { status: 'scanned', accessPoints: entries.map(convertEntry), isCached: !freshEntries };
   } catch (error) {
     const blocker = findBlocker(error);

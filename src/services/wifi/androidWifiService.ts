@@ -4,7 +4,7 @@ import type WifiManager from 'react-native-wifi-reborn';
 import type { Credentials } from '../../domain/credentials';
 import type { AndroidPermissions } from './androidPermissions';
 import { type AndroidScanModule, findBlocker, scanAccessPoints } from './androidScan';
-import { limitCallTime } from './nativeCall';
+import { applyTimeout } from './nativeCall';
 import type { JoinResult, WifiBlocker, WifiService } from './types';
 
 // Includes the time that the user spends in the system dialog.
@@ -37,12 +37,12 @@ export function createAndroidWifiService(
   async function checkPreconditions(): Promise<WifiBlocker | null> {
     const permissionBlocker = await permissions.requestPermission();
     if (permissionBlocker) return permissionBlocker;
-    const isWifiEnabled = await limitCallTime(wifiModule.isEnabled()).catch(() => true);
+    const isWifiEnabled = await applyTimeout(wifiModule.isEnabled()).catch(() => true);
     return isWifiEnabled ? null : 'wifiOff';
   }
 
   function unbindProcess() {
-    return limitCallTime(wifiModule.forceWifiUsageWithOptions(false, BIND_OPTIONS)).catch(noop);
+    return applyTimeout(wifiModule.forceWifiUsageWithOptions(false, BIND_OPTIONS)).catch(noop);
   }
 
   // Without the binding, Android routes requests over mobile data.
@@ -52,7 +52,7 @@ export function createAndroidWifiService(
     const binding = wifiModule.forceWifiUsageWithOptions(true, BIND_OPTIONS).then(async () => {
       if (!isBindingExpected) await unbindProcess();
     });
-    return limitCallTime(binding);
+    return applyTimeout(binding);
   }
 
   async function releaseNetwork() {
@@ -60,8 +60,8 @@ export function createAndroidWifiService(
     await unbindProcess();
     // On Android 7 to 9, disconnect() would also drop a network that the user joined.
     if (requestedSsid === null) return;
-    await limitCallTime(wifiModule.disconnect()).catch(noop);
-    await limitCallTime(wifiModule.isRemoveWifiNetwork(requestedSsid)).catch(noop);
+    await applyTimeout(wifiModule.disconnect()).catch(noop);
+    await applyTimeout(wifiModule.isRemoveWifiNetwork(requestedSsid)).catch(noop);
     requestedSsid = null;
   }
 
@@ -85,7 +85,7 @@ export function createAndroidWifiService(
     const previousSsid = requestedSsid;
     try {
       requestedSsid = ssid;
-      await limitCallTime(
+      await applyTimeout(
         wifiModule.connectToProtectedWifiSSID({ ssid, password, timeout: JOIN_TIMEOUT_SEC }),
         JOIN_CALL_TIMEOUT_MS,
       );
@@ -102,7 +102,7 @@ export function createAndroidWifiService(
 
   async function bindCurrentNetwork(): Promise<boolean> {
     try {
-      if (!(await limitCallTime(wifiModule.connectionStatus()))) return false;
+      if (!(await applyTimeout(wifiModule.connectionStatus()))) return false;
       await bindProcess();
       return true;
     } catch {
@@ -122,7 +122,7 @@ export function createAndroidWifiService(
     joinNetwork: (credentials, signal) => queue.add(() => joinNetwork(credentials, signal)),
     bindCurrentNetwork: () => queue.add(bindCurrentNetwork),
     async isOnNetwork(ssid) {
-      const currentSsid = await limitCallTime(wifiModule.getCurrentWifiSSID()).catch(() => null);
+      const currentSsid = await applyTimeout(wifiModule.getCurrentWifiSSID()).catch(() => null);
       return currentSsid === null || currentSsid === ssid;
     },
     releaseNetwork: () => queue.add(releaseNetwork),

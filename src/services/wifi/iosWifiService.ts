@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import PQueue from 'p-queue';
 import type WifiManager from 'react-native-wifi-reborn';
 import type { Credentials } from '../../domain/credentials';
-import { getErrorCode, limitCallTime } from './nativeCall';
+import { getErrorCode, applyTimeout } from './nativeCall';
 import type { JoinResult, WifiService } from './types';
 
 // The system's join alert has no timeout of its own.
@@ -22,7 +22,7 @@ export function createIosWifiService(wifiModule: IosWifiModule): WifiService {
   let appliedCredentials: Credentials | null = null;
 
   function removeConfiguration(ssid: string) {
-    return limitCallTime(wifiModule.disconnectFromSSID(ssid)).catch(noop);
+    return applyTimeout(wifiModule.disconnectFromSSID(ssid)).catch(noop);
   }
 
   // iOS keeps the configuration, password included, until the app removes it.
@@ -36,7 +36,7 @@ export function createIosWifiService(wifiModule: IosWifiModule): WifiService {
     signal: AbortSignal,
   ): Promise<JoinResult> {
     if (signal.aborted) return { status: 'cancelled' };
-    // A rejoin keeps the configuration, which spares the user the alert if iOS has reconnected.
+    // A rejoin keeps the configuration, which avoids a second join alert if iOS has reconnected.
     if (!isEqual(appliedCredentials, { ssid, password })) {
       await releaseNetwork();
       await removeConfiguration(ssid);
@@ -44,7 +44,7 @@ export function createIosWifiService(wifiModule: IosWifiModule): WifiService {
     appliedCredentials = { ssid, password };
     const startedAtMs = Date.now();
     try {
-      await limitCallTime(
+      await applyTimeout(
         wifiModule.connectToProtectedWifiSSID({ ssid, password }),
         JOIN_TIMEOUT_MS,
       );

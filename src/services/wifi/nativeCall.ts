@@ -6,7 +6,7 @@ const DEFAULT_TIMEOUT_MS = 5000;
 const codedErrorSchema = v.object({ code: v.string() });
 
 /** Several methods of the native module can stay pending forever. */
-export function limitCallTime<Result>(
+export function applyTimeout<Result>(
   nativeCall: Promise<Result>,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 ): Promise<Result> {

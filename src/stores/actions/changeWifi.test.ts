@@ -72,7 +72,7 @@ it.each(['CTRL-New', 'CTRL-4F21'])(
   },
 );
 
-it('passes over another unit that has the new credentials', async () => {
+it('skips another unit that has the new credentials', async () => {
   const otherUnit = { ...createFreshController(), ssid: 'CTRL-New', password: NEW_PASSWORD };
   const context = await startConnectedRuntime([createSchoolBells(), otherUnit]);
   context.simulator.setFault({ kind: 'notStored' });

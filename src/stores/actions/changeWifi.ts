@@ -70,7 +70,7 @@ export async function changeWifi(
       .catch(noop);
     return result;
   }
-  // The user may have moved on to another connection while the request was in flight.
+  // The user may have opened another connection while the request was in flight.
   if (stores.connection.getState().client === client) closeConnection(runtime);
   return result;
 }

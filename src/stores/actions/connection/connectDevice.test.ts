@@ -1,13 +1,13 @@
 import { createFreshController, NEW_PASSWORD } from '../../../../dev/simulator/devices';
 import { createEnvironment, listSentLines } from '../../../../test/support/environment';
 import {
+  connectThroughSettings,
   connectToSavedDevice,
   connectToSimulator,
   getConnection,
   startConnectedRuntime,
   startRuntime,
 } from '../../../../test/support/runtime';
-import { connectDevice, createNetworkTarget } from './connectDevice';
 import { disconnectDevice } from './disconnectDevice';
 import { waitForRecovery } from './waitForRecovery';
 
@@ -16,11 +16,10 @@ async function startIdleRuntime() {
   return { ...environment, runtime: await startRuntime(environment.services) };
 }
 
-async function connectThroughSettings() {
+async function connectWithoutPermission() {
   const context = await startIdleRuntime();
   context.services.wifiService.blocker = 'permissionBlocked';
-  context.services.wifiService.currentNetwork = context.simulator.network;
-  await connectDevice(context.runtime, createNetworkTarget(''), { kind: 'systemSettings' });
+  await connectThroughSettings(context);
   return context;
 }
 
@@ -174,13 +173,13 @@ describe('after a lost link', () => {
 
 describe('a network joined in the system settings', () => {
   it('takes its SSID from the device', async () => {
-    const { runtime } = await connectThroughSettings();
+    const { runtime } = await connectWithoutPermission();
 
     expect(getConnection(runtime).device.ssid).toBe('CTRL-4F21');
   });
 
   it('is only probed again after a lost link', async () => {
-    const context = await connectThroughSettings();
+    const context = await connectWithoutPermission();
 
     await dropLink(context);
 

@@ -24,7 +24,7 @@ export function showConnectionPrompt(
   runtime.stores.connection.setState({ target, prompt, deviceId: target.deviceId });
 }
 
-/** Ends any connection and connects to `target`. The outcome lands in the connection store. */
+/** Ends any connection and connects to `target`. The connection store receives the result. */
 export async function connectDevice(
   runtime: Runtime,
   target: ConnectionTarget,

@@ -1,3 +1,4 @@
+import { IDLE_CONNECTION_FIELDS } from '../../connectionStore';
 import type { Runtime } from '../../runtime';
 
 /** Ends the connection or the attempt, and moves the state to idle. */
@@ -8,18 +9,7 @@ export function closeConnection({ services, stores }: Runtime): void {
     // Not awaited: a native join cannot be cancelled, and the release queues behind it.
     void services.wifiService.releaseNetwork();
   }
-  dispatchEvent(
-    { type: 'disconnected' },
-    {
-      failureDetail: null,
-      method: null,
-      prompt: null,
-      deviceId: null,
-      client: null,
-      verifiedPassword: null,
-      abortController: null,
-    },
-  );
+  dispatchEvent({ type: 'disconnected' }, IDLE_CONNECTION_FIELDS);
 }
 
 /** Closes the connection, and drops a password that the user chose not to remember. */

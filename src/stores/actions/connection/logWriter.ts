@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit/function/noop';
 import type { CommandLogResult } from '../../../domain/commandLog';
 import type { Runtime } from '../../runtime';
 
-/** Holds entries back while the device has no record, so that no log outlives its device. */
+/** Buffers entries while the device has no record, so that no log outlives its device. */
 export function createLogWriter({ stores }: Runtime, deviceId: string) {
   const pendingEntries: { command: string; result: CommandLogResult }[] = [];
   const isDeviceSaved = () => stores.devices.getState().findDevice(deviceId) !== undefined;

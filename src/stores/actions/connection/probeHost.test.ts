@@ -58,7 +58,7 @@ it.each([
   [[], 30],
   [[{ id: '1' }], 3],
 ])(
-  'with the saved devices %j gives up after %i inconclusive attempts',
+  'with the saved devices %j fails after %i inconclusive attempts',
   async (devices, attemptCount) => {
     const { outcome, identifyDevice } = await startProbe(Array(40).fill('network'), { devices });
 

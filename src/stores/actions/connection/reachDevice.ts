@@ -67,6 +67,6 @@ export async function reachDevice(
       failures.push(error);
     }
   }
-  // After a Wi-Fi change one of the two SSIDs is always absent, so any other reason says more.
+  // After a Wi-Fi change one of the two SSIDs is always absent, so other reasons take priority.
   throw failures.find(({ reason }) => reason !== 'notFound') ?? new ConnectionFailure('notFound');
 }

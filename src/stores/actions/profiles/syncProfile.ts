@@ -71,7 +71,7 @@ export async function sendProfile(
     const expected = getProfileFields(profile);
     const result = await runProfileCommand(runtime, client, { deviceId, index, expected });
     if (result.status === 'mismatch') {
-      // What the device made of this write is no conflict for the next attempt.
+      // `result.actual` comes from this write, so it is not a conflict for the next attempt.
       await updateProfile(runtime, deviceId, index, (stored) =>
         stored && hasUnsentEdit(stored) ? markUnsent(stored, result.actual, result.actual) : stored,
       );
