@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../constants/layout';
 import { ModalCountContext } from '../../context/ModalCountContext';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 const MAX_DIALOG_WIDTH = 420;
 
@@ -62,6 +63,7 @@ export function AppModal({ placement, onDismiss, children }: AppModalProps) {
           >
             {children}
           </Modal>
+          <DoubleTapGuard />
         </View>
       </KeyboardAvoidingView>
     </Portal>

@@ -6,6 +6,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { ButtonRow } from './ButtonRow';
 import { DisabledReason } from './DisabledReason';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface BottomBarProps {
   /** Why a button is disabled. */
@@ -23,6 +24,7 @@ export function BottomBar({ hint, children }: BottomBarProps) {
         {hint ? <DisabledReason text={hint} /> : null}
         <ButtonRow>{children}</ButtonRow>
       </View>
+      <DoubleTapGuard />
     </View>
   );
 }

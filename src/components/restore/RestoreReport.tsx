@@ -51,8 +51,9 @@ export function RestoreReport(props: RestoreReportProps) {
   useAnnouncement(title);
   usePreventRemove(isRunning, onCancel);
 
+  // The key remounts the bar, so that a double tap on Retry does not reach Cancel.
   const footer = isRunning ? (
-    <BottomBar>
+    <BottomBar key="running">
       <AppButton mode="outlined" label={t('common.cancel')} onPress={onCancel} />
     </BottomBar>
   ) : (
