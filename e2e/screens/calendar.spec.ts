@@ -38,7 +38,8 @@ test('drafts and the event editor', async ({ app, t }) => {
   await app.captureScreen('event-invalid-name', t('fields.fixName', { name: 'Dzwonek z' }));
   await app.pressButton(t('events.editor.date'));
   await app.captureScreen('event-date', '15');
-  await app.pressButton(t('common.cancel'));
+  await app.pressButton('15');
+  await app.waitForText(/, 15 \S+ \d{4}$/);
   await app.pressButton(t('events.editor.startTime'));
   await app.captureScreen('event-time', t('common.done'));
   await app.pressButton(t('common.done'));
@@ -70,7 +71,8 @@ test('draft views and selection', async ({ app, t, simulators }) => {
   await app.pressControl('radio', t('events.weekView'));
   await app.captureScreen('draft-week', '12:00');
   await app.pressControl('radio', t('events.listView'));
-  await app.pressButton(t('common.actionsFor', { name: t('common.slotName', { slot: 1 }) }));
+  const name = t('drafts.copyTitle', { title: t('common.slotName', { slot: 1 }) });
+  await app.pressButton(t('common.actionsFor', { name }));
   await app.captureScreen('draft-menu', t('events.selection.start'));
   await app.pressControl('menuitem', t('events.selection.start'));
   await app.pressControl('checkbox', 'Lesson 1');
@@ -119,6 +121,30 @@ test('upload failures', async ({ app, t, simulators: { gateController } }) => {
   await app.pressButton(t('common.close'));
   await app.pressButton(t('common.back'));
   await app.captureScreen('workspace-link-failed', t('workspace.status.failed'));
+});
+
+test('cancelled and mismatched upload', async ({ app, t, simulators: { freshController } }) => {
+  await app.openWorkspace(freshController, 'calendar');
+  await createLessonDraft(app, t);
+  await app.pressButton(t('upload.action'));
+  await app.captureScreen('upload-review-empty-slot', t('upload.review.emptyTitle', { slot: 1 }));
+  freshController.setFault({ kind: 'latency', linePrefix: 'AT+CALBEGIN', delayMs: 4000 });
+  await app.pressButton(t('upload.review.confirm', { count: 16 }));
+  await app.pressButton(t('common.cancel'));
+  await app.captureScreen('upload-cancelled', t('upload.results.cancelled.title'));
+  freshController.setFault({ kind: 'notStored', linePrefix: 'AT+CALCOMMIT' });
+  await app.pressButton(t('common.tryAgain'));
+  await app.captureScreen('upload-mismatch', t('upload.results.mismatch.title'));
+});
+
+test('offline calendar', async ({ app, t, simulators }) => {
+  await app.openWorkspace(simulators.schoolBells, 'calendar');
+  await app.pressButton(t('workspace.disconnect'));
+  await app.chooseMenuAction(
+    t('common.actionsFor', { name: 'School bells' }),
+    t('devices.openOffline'),
+  );
+  await app.captureScreen('calendar-offline', t('slots.offline'));
 });
 
 test('blocked upload', async ({ app, t, simulators }) => {

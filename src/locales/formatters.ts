@@ -10,6 +10,9 @@ import type { TFunction } from 'i18next';
 import type { DateRule, EventFields } from '../domain/calendar/event';
 import { shortenTime, splitSeconds } from '../domain/time';
 
+/** Keeps a number and its unit on one line. */
+export const NO_BREAK_SPACE = '\u00A0';
+
 const TRANSLATED_ACTIONS = ['ring', 'pulse', 'on', 'off', 'toggle'] as const;
 const MIN_WEEKDAY_RANGE_LENGTH = 3;
 const DAYS_PER_WEEK = 7;
@@ -65,7 +68,11 @@ export function createFormatters(t: TFunction, language: string) {
     /** The unit symbols are the same in both languages. */
     formatDuration(durationSec: number): string {
       const { hours, minutes, seconds } = splitSeconds(durationSec);
-      const parts = [hours && `${hours} h`, minutes && `${minutes} min`, seconds && `${seconds} s`];
+      const parts = [
+        hours && `${hours}${NO_BREAK_SPACE}h`,
+        minutes && `${minutes}${NO_BREAK_SPACE}min`,
+        seconds && `${seconds}${NO_BREAK_SPACE}s`,
+      ];
       return parts.filter(Boolean).join(' ') || '0 s';
     },
 

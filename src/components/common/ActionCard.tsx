@@ -40,5 +40,5 @@ export function ActionCard({ icon, actions, menu, ...rowProps }: ActionCardProps
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },
   footer: { flexDirection: 'row', paddingHorizontal: SPACING.sm },
-  actions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  actions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });

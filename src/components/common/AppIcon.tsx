@@ -43,4 +43,4 @@ export function AppIcon({ name, size = 24, color = 'onSurfaceVariant' }: AppIcon
   return renderSvgIcon({ name, size, color: useAppTheme().colors[color] });
 }
 
-const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
+const styles = StyleSheet.create({ icon: { flexShrink: 0, position: 'relative' } });

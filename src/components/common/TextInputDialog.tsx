@@ -19,6 +19,18 @@ interface TextInputDialogProps extends Pick<
   onClose: () => void;
 }
 
+/** Holds its own text: a portal delivers props one commit late, which would undo each keystroke. */
+function DialogTextField({ defaultValue, onChangeText, ...fieldProps }: TextFieldProps) {
+  const [text, setText] = useState(defaultValue);
+
+  function changeText(newText: string) {
+    setText(newText);
+    onChangeText?.(newText);
+  }
+
+  return <TextField {...fieldProps} value={text} onChangeText={changeText} />;
+}
+
 export function TextInputDialog(props: TextInputDialogProps) {
   const { t } = useTranslation();
   const {
@@ -51,11 +63,10 @@ export function TextInputDialog(props: TextInputDialogProps) {
 
   return (
     <AppDialog title={title} confirmLabel={confirmLabel} onConfirm={submitValue} onCancel={onClose}>
-      <TextField
+      <DialogTextField
         {...fieldProps}
         autoFocus
         selectTextOnFocus
-        // A portal delivers props one commit late, which would undo each keystroke for a frame.
         defaultValue={initialValue}
         error={error}
         onChangeText={changeValue}

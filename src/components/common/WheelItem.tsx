@@ -38,7 +38,12 @@ export function WheelItem({
       onPress={() => listRef.current?.scrollToIndex({ index, animated: true })}
     >
       <Animated.View style={[styles.item, { opacity }]}>
-        <AppText variant="titleLarge" isTabular maxFontSizeMultiplier={MAX_WHEEL_FONT_SCALE}>
+        <AppText
+          selectable={false}
+          variant="titleLarge"
+          isTabular
+          maxFontSizeMultiplier={MAX_WHEEL_FONT_SCALE}
+        >
           {padToTwoDigits(item.value)}
         </AppText>
       </Animated.View>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { ClockSettings } from '../../domain/configuration/settings';
+import { NO_BREAK_SPACE } from '../../locales/formatters';
 import { useTimeZoneFormatters } from '../timeZone/useTimeZoneFormatters';
 
-const NO_BREAK_SPACE = '\u00A0';
 const TRANSLATED_MECHANISMS = [
   'none',
   'minutePulse',

@@ -6,7 +6,7 @@ import { hasCapability } from '../../domain/firmware';
 import type { OutputAction } from '../../domain/outputAction';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
-import { OutputActionFields } from '../fields/OutputActionFields';
+import { ActionAndOutputFields } from '../fields/OutputActionFields';
 import { ProfilePickerSheet } from '../profiles/ProfilePickerSheet';
 import type { EventFormValues } from './eventFormValues';
 
@@ -29,7 +29,7 @@ export function EventActionSection({ device }: { device: Device | undefined }) {
       action={hasProfiles ? pickerAction : null}
     >
       <Card>
-        <OutputActionFields device={device} />
+        <ActionAndOutputFields device={device} />
       </Card>
       {hasProfiles && isPickerOpen && (
         <ProfilePickerSheet

@@ -18,6 +18,7 @@ import { ScreenHeader } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
 import { NameField } from '../fields/NameField';
+import { DurationSection } from '../fields/OutputActionFields';
 import { EventActionSection } from './EventActionSection';
 import { convertToEvent, createFormValues, type EventFormValues } from './eventFormValues';
 import { ScheduleFields } from './ScheduleFields';
@@ -99,6 +100,7 @@ export function EventEditor({ draftId, event, device }: EventEditorProps) {
             <ScheduleFields />
           </Section>
           <EventActionSection device={device} />
+          <DurationSection device={device} />
         </FormProvider>
         {event && (
           <AppButton

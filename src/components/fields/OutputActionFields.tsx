@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import type { Device } from '../../domain/device';
 import { DEFAULT_OPTIONS } from '../../domain/firmware';
 import { hasValidDuration, isInstantAction, type OutputAction } from '../../domain/outputAction';
+import { Card } from '../common/Card';
 import { FieldMessage } from '../common/FieldMessage';
+import { Section } from '../common/Section';
 import { TimeWheels } from '../common/TimeWheels';
 import { ActionField } from './ActionField';
 import { FieldRow } from './FieldRow';
@@ -14,7 +16,7 @@ interface OutputActionFieldsProps {
   device: Device | undefined;
 }
 
-// These fields edit `outputAction` in the enclosing FormProvider. Render them inside a Card.
+// These fields edit `outputAction` in the enclosing FormProvider.
 
 function useOutputActionField() {
   return useController<{ outputAction: OutputAction }, 'outputAction'>({
@@ -40,7 +42,7 @@ export function ActionAndOutputFields({ device }: OutputActionFieldsProps) {
   );
 }
 
-export function DurationField({ device }: OutputActionFieldsProps) {
+function DurationField({ device }: OutputActionFieldsProps) {
   const { t } = useTranslation();
   const { value, onChange } = useOutputActionField();
   const options = device?.options ?? DEFAULT_OPTIONS;
@@ -61,11 +63,13 @@ export function DurationField({ device }: OutputActionFieldsProps) {
   );
 }
 
-export function OutputActionFields({ device }: OutputActionFieldsProps) {
+export function DurationSection({ device }: OutputActionFieldsProps) {
+  const { t } = useTranslation();
   return (
-    <>
-      <ActionAndOutputFields device={device} />
-      <DurationField device={device} />
-    </>
+    <Section icon="timer-outline" title={t('fields.duration')}>
+      <Card>
+        <DurationField device={device} />
+      </Card>
+    </Section>
   );
 }

@@ -7,7 +7,7 @@ import { Card } from '../common/Card';
 import { DropdownField } from '../common/DropdownField';
 import { Section } from '../common/Section';
 import { NameField } from '../fields/NameField';
-import { ActionAndOutputFields, DurationField } from '../fields/OutputActionFields';
+import { ActionAndOutputFields, DurationSection } from '../fields/OutputActionFields';
 import type { ProfileFormValues } from './profileFormValues';
 
 /** Edits the ProfileFormValues of the enclosing FormProvider. */
@@ -38,11 +38,7 @@ export function ProfileForm({ device }: { device: Device }) {
           <ActionAndOutputFields device={device} />
         </Card>
       </Section>
-      <Section icon="timer-outline" title={t('fields.duration')}>
-        <Card>
-          <DurationField device={device} />
-        </Card>
-      </Section>
+      <DurationSection device={device} />
     </>
   );
 }

@@ -19,7 +19,7 @@ export function useSlotActions(device: Device, slot: number) {
   const client = useDeviceClient(device.id);
   const requestConfirmation = useConfirmation();
   const { showSuccess, showError } = useSnackbar();
-  const title = t('common.slotName', { slot });
+  const title = t('drafts.copyTitle', { title: t('common.slotName', { slot }) });
 
   const [copySlot, isCopying] = useAsyncAction(async () => {
     if (!client) return;

@@ -11,7 +11,7 @@ export function SetTimeButton({ device }: { device: Device }) {
   if (!action) return null;
   return (
     <>
-      <AppButton mode="contained-tonal" {...action} />
+      <AppButton {...action} />
       {action.isDisabled && <DisabledReason text={t('workspace.needsConnection')} />}
     </>
   );

@@ -5,7 +5,7 @@ export const restore = {
   profile: 'Profile {{index}}',
   profileRemoval: 'Delete profile {{index}}',
   calendarRemoval: 'Clear Calendar {{slot}}',
-  outputLabel: 'Label of {{output}}',
+  outputLabel: 'Label of {{output}} on this phone',
   time: 'Set time from phone',
   timeHint: 'Date and time',
   notSelected: 'Not selected.',
@@ -70,7 +70,7 @@ export const restore = {
     sent: {
       title: 'Restore sent',
       message:
-        "The device accepted everything that was sent. It can't read the parts marked Sent back for a check.",
+        "The device accepted everything. Parts marked “Sent” couldn't be checked on this device.",
     },
     failed: { title: 'Restore incomplete', message: 'Retry sends only the parts that are left.' },
   },

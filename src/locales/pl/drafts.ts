@@ -12,7 +12,7 @@ export const drafts: PolishTranslation<typeof english> = {
   edited: 'zmieniony {{day}}',
   onDevice: 'W urządzeniu',
   differs: 'Różni się',
-  export: 'Eksportuj CSV',
+  export: 'Eksport CSV',
   defaultTitle: 'Nowy kalendarz',
   copyTitle: '{{title}} (kopia)',
   duplicated: 'Powielono szkic',

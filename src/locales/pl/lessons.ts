@@ -6,7 +6,7 @@ export const lessons: PolishTranslation<typeof english> = {
   draftTitle: 'Lekcje',
   firstStart: 'Początek pierwszej lekcji',
   ringTime: 'Czas dzwonienia',
-  count: 'Liczba lekcji',
+  count: 'Lekcje',
   lessonLength: 'Czas lekcji',
   defaultBreak: 'Przerwa',
   preview: 'Plan dzwonków',

@@ -64,7 +64,7 @@ export const profiles: PolishTranslation<typeof english> = {
     mismatch: 'Urządzenie zapisało inne wartości. Wyślij profil ponownie, aby je porównać.',
   },
   sendAll: {
-    action: 'Wyślij wszystkie ({{total}})',
+    action: 'Wyślij ({{total}})',
     question_one: 'Wysłać {{count}} profil?',
     question_few: 'Wysłać {{count}} profile?',
     question_many: 'Wysłać {{count}} profili?',

@@ -8,7 +8,7 @@ export const restore: PolishTranslation<typeof english> = {
   profile: 'Profil {{index}}',
   profileRemoval: 'Usuń profil {{index}}',
   calendarRemoval: 'Wyczyść kalendarz {{slot}}',
-  outputLabel: 'Opis wyjścia {{output}}',
+  outputLabel: 'Opis wyjścia {{output}} w telefonie',
   time: 'Ustaw czas z telefonu',
   timeHint: 'Data i godzina',
   notSelected: 'Nie zaznaczono.',

@@ -19,7 +19,7 @@ export const workspace: PolishTranslation<typeof english> = {
   banner: {
     idle: 'Bez połączenia zmiany zostają w telefonie.',
     lost: 'Połączenie zerwane. Ponowne łączenie…',
-    failed: 'Urządzenie nie odpowiada. Zmiany są zachowane.',
+    failed: 'Brak odpowiedzi. Zmiany zachowano.',
   },
   tabs: {
     wifi: 'Wi-Fi',
