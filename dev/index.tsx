@@ -1,3 +1,4 @@
+import './preview/coveredScreens.css';
 import { registerRootComponent } from 'expo';
 import { App } from '../App';
 import { NetworkList } from './preview/NetworkList';

@@ -9,7 +9,9 @@ const UNTRANSLATED_PATTERN = new RegExp(
 function listOverflowingTexts() {
   return (
     [...document.querySelectorAll('[dir="auto"]')]
-      .filter((element) => element.checkVisibility({ opacityProperty: true }))
+      .filter((element) =>
+        element.checkVisibility({ opacityProperty: true, visibilityProperty: true }),
+      )
       // A text field's label is wider than the field before it is scaled down.
       .filter((element) => !element.dataset.testid?.includes('-label-'))
       .filter((element) => {
