@@ -30,6 +30,11 @@ export default defineConfig({
       testMatch: 'screens/*',
       use: { locale: 'en-GB', viewport: { width: 820, height: 1180 } },
     },
+    {
+      name: 'benchmark',
+      testMatch: '*.bench.ts',
+      use: { locale: 'en-GB', viewport: { width: 390, height: 844 } },
+    },
   ],
   webServer: {
     command: `expo export dev --platform web && sirv dev/dist --quiet --host 127.0.0.1 --port ${port}`,
