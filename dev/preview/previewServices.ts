@@ -28,7 +28,7 @@ export function createPreviewServices() {
   return {
     ...createFakeServices({
       listNetworks: () => delay(radioDelayMs).then(listSimulatedNetworks),
-      platform: parameters.get('platform') === 'ios' ? 'ios' : 'android',
+      platform: parameters.get('phone') === 'ios' ? 'ios' : 'android',
       blocker: BLOCKERS.find((blocker) => blocker === parameters.get('blocker')),
     }),
     keyValueStorage: AsyncStorage,

@@ -28,7 +28,7 @@ test('scan states', async ({ app, t, simulators }) => {
   await app.pressButton(t('devices.scan'));
   await app.captureScreen('devices-scanning', t('devices.nearby'));
 
-  await app.openApp({ platform: 'ios' });
+  await app.openApp({ phone: 'ios' });
   await app.pressButton(t('devices.scan'));
   await app.captureScreen('devices-ios-scan', t('connect.system.title'));
 
