@@ -25,6 +25,8 @@ function createRenderProject(platform) {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  // Each file that renders the app leaves memory behind, which slows the worker down.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,
