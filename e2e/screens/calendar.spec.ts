@@ -166,3 +166,11 @@ test('holidays', async ({ app, t, simulators }) => {
   await app.pressButton(t('slots.clear.confirm'));
   await app.captureScreen('calendar-cleared', t('slots.cleared.action'));
 });
+
+test('upload without a read-back', async ({ app, t, simulators }) => {
+  await app.openWorkspace(simulators.gateController, 'calendar');
+  await createLessonDraft(app, t);
+  await app.pressButton(t('upload.action'));
+  await app.pressButton(t('upload.review.confirm', { count: 16 }));
+  await app.captureScreen('upload-sent', t('upload.results.sent.title'));
+});

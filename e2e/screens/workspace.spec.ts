@@ -57,3 +57,46 @@ test('unreadable storage', async ({ app, page, t }) => {
   await app.openApp();
   await app.captureScreen('startup-failed', t('errors.startup.title'));
 });
+
+test('empty and unreadable command log', async ({ app, page, t, simulators }) => {
+  await app.openWorkspace(simulators.schoolBells, 'wifi');
+  await app.openApp();
+  await app.chooseMenuAction(
+    t('common.actionsFor', { name: 'School bells' }),
+    t('devices.openOffline'),
+  );
+  // The first read fails, and the second finds no log.
+  await page.evaluate(() => {
+    Storage.prototype.getItem = () => {
+      Storage.prototype.getItem = () => null;
+      throw new Error('Storage is unavailable');
+    };
+  });
+  await app.chooseMenuAction(t('common.moreActions'), t('commandLog.title'));
+  await app.captureScreen('command-log-failed', t('errors.loadFailed'));
+  await app.pressButton(t('common.tryAgain'));
+  await app.captureScreen('command-log-empty', t('commandLog.empty.title'));
+});
+
+test('automatic reconnect', async ({ app, t, simulators: { schoolBells } }) => {
+  await app.openApp({ radioDelayMs: 3000 });
+  await app.connectDevice(schoolBells);
+  schoolBells.cutPower();
+  await app.openTab('calendar');
+  await app.captureScreen('workspace-reconnecting', t('workspace.banner.lost'));
+});
+
+test('crash', async ({ app, page, t }) => {
+  await app.openApp();
+  await app.pressButton(t('drafts.title'));
+  await page.evaluate(() => {
+    // React logs each error that a boundary catches.
+    console.error = () => undefined;
+    // eslint-disable-next-line no-extend-native -- Makes the next screen throw as it formats a time.
+    String.prototype.padStart = () => {
+      throw new Error('Injected render failure');
+    };
+  });
+  await app.chooseMenuAction(t('drafts.create.title'), t('lessons.title'));
+  await app.captureScreen('crash', t('errors.crash.title'));
+});
