@@ -8,7 +8,7 @@ import { sendProfile } from '../../src/stores/actions/profiles/syncProfile';
 import { sendRemoteCommand } from '../../src/stores/actions/remote/sendRemoteCommand';
 import backupFile from '../fixtures/backup-format-1.json';
 import { planRestore } from '../support/backups';
-import { buildEvent, buildEvents } from '../support/builders';
+import { buildEvent, buildEvents, buildProfile } from '../support/builders';
 import { connectToSavedDevice, getConnection, startConnectedRuntime } from '../support/runtime';
 
 // Each prepare function makes the local edit of one operation and returns:
@@ -16,14 +16,7 @@ import { connectToSavedDevice, getConnection, startConnectedRuntime } from '../s
 // - isApplied, whether the simulator holds the new value;
 // - expectConsistentState, the checks that must pass after any outcome.
 
-export const PROFILE = {
-  index: 1,
-  name: 'Gate',
-  inputNo: 1,
-  action: 'pulse',
-  output: 'OUT1',
-  durationSec: 90,
-};
+export const PROFILE = buildProfile({ durationSec: 90 });
 
 export function sendWifiChange({ runtime, simulator }, change = {}) {
   const { client, device } = getConnection(runtime);

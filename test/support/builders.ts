@@ -21,3 +21,15 @@ export function buildEvents(eventCount) {
     buildEvent({ name: `Bell ${index + 1}`, startTime: formatTime(6 * 3600 + index * 60) }),
   );
 }
+
+export function buildProfile(fields = {}) {
+  return {
+    index: 1,
+    name: 'Gate',
+    inputNo: 1,
+    action: 'pulse',
+    output: 'OUT1',
+    durationSec: 5,
+    ...fields,
+  };
+}

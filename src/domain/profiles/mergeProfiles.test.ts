@@ -1,15 +1,9 @@
+import { buildProfile } from '../../../test/support/builders';
 import { mergeProfiles } from './mergeProfiles';
 import { applyEdit, createSyncedProfile, markPending } from './syncState';
 
 const METADATA = { id: 'profile', deviceId: 'device', updatedAt: '2027-01-10T12:00:00.000Z' };
-const ORIGINAL = {
-  index: 1,
-  name: 'Gate',
-  inputNo: 1,
-  action: 'pulse',
-  output: 'OUT1',
-  durationSec: 5,
-};
+const ORIGINAL = buildProfile();
 const EDITED = { ...ORIGINAL, name: 'Edited' };
 const FOREIGN = { ...ORIGINAL, name: 'Foreign' };
 

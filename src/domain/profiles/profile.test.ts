@@ -1,14 +1,8 @@
+import { buildProfile } from '../../../test/support/builders';
 import { DEFAULT_OPTIONS } from '../firmware';
 import { findFreeIndex, findInvalidProfileFields } from './profile';
 
-const GATE = {
-  index: 1,
-  name: 'Gate',
-  inputNo: 1,
-  action: 'pulse',
-  output: 'OUT1',
-  durationSec: 90,
-};
+const GATE = buildProfile({ durationSec: 90 });
 
 it.each([
   [{}, []],
